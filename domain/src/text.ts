@@ -1,0 +1,43 @@
+import * as z from "zod";
+
+import type { ValidationCode } from "./validationCodes";
+
+/** Includes the Hangul fillers, which Unicode classifies as letters, and the blank Braille cell. */
+const INVISIBLE_CHARACTER = /[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export function normalizeText(text: string): string {
+  return text.trim().normalize("NFC");
+}
+
+/** The form in which texts are compared: letter case, width and composition do not differ. */
+export function foldText(text: string): string {
+  return text.normalize("NFKC").toLowerCase();
+}
+
+/** Counts code points after normalization, so an emoji or a Hangul syllable counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(normalizeText(text)).length;
+}
+
+export function hasInvisibleCharacter(text: string): boolean {
+  return INVISIBLE_CHARACTER.test(text);
+}
+
+interface TextSchemaOptions {
+  maxLength: number;
+  emptyCode: ValidationCode;
+  tooLongCode: ValidationCode;
+}
+
+export function createTextSchema({
+  maxLength,
+  emptyCode,
+  tooLongCode,
+}: TextSchemaOptions): z.ZodString {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .regex(VISIBLE_CHARACTER, emptyCode)
+    .refine((text) => countCharacters(text) <= maxLength, tooLongCode);
+}
