@@ -1,0 +1,32 @@
+import sortBy from "lodash/sortBy";
+
+import { defineCallable } from "../common/defineCallable";
+import { getRef, readDocuments } from "../common/documents";
+import { firestore } from "../common/firebase";
+import { assertModerator } from "../users/userAccess";
+
+export const saveMeditation = defineCallable("saveMeditation", (request, caller) =>
+  firestore.runTransaction(async (transaction) => {
+    const { audioKey, captions, ...meditation } = request;
+    const meditationRef = getRef("meditations", meditation.id);
+    const audioRef = getRef("meditationAudio", meditation.id);
+    const [user, storedMeditation, storedAudio] = await readDocuments(transaction, [
+      getRef("users", caller.id),
+      meditationRef,
+      audioRef,
+    ]);
+    assertModerator(user);
+
+    // Captions are timed to one recording.
+    const retainedCaptions = storedAudio?.audioKey === audioKey ? storedAudio.captions : [];
+    transaction.set(audioRef, {
+      id: meditation.id,
+      audioKey,
+      captions: sortBy(captions ?? retainedCaptions, "startSec"),
+    });
+    transaction.set(meditationRef, {
+      ...meditation,
+      createdAt: storedMeditation?.createdAt ?? Date.now(),
+    });
+  }),
+);
