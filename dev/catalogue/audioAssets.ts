@@ -1,0 +1,2 @@
+/** The Metro asset of each `audioKey`. */
+export const AUDIO_ASSETS: Record<string, number> = {};

@@ -1,0 +1,148 @@
+import type { SeedEntry } from "../seedTypes";
+
+export const MINA_SECOND_MONTH: SeedEntry[] = [
+  {
+    writtenAt: { daysAgo: 1, time: "08:10" },
+    emotion: "anxiety",
+    hashtags: ["panic"],
+    body: "Haircut at six. I have the cancellation message typed and ready. Leaving it unsent until lunch.",
+  },
+  {
+    writtenAt: { daysAgo: 2, time: "22:05" },
+    emotion: "calm",
+    hashtags: ["sleep"],
+    body: "Shower, clean sheets, ten minutes of looking back. Nothing happened today, and I mean that as praise.",
+  },
+  {
+    writtenAt: { daysAgo: 4, time: "19:40" },
+    emotion: "tired",
+    hashtags: ["work"],
+    body: "Five meetings, and the real work began when they ended. Ate dinner standing up.",
+  },
+  {
+    writtenAt: { daysAgo: 5, time: "21:10" },
+    emotion: "gratitude",
+    hashtags: ["family"],
+    body: "A parcel from Mum: three side dishes, socks, and a newspaper clipping about breathing. No note. The clipping is the note.",
+  },
+  {
+    writtenAt: { daysAgo: 6, time: "17:30" },
+    emotion: "calm",
+    hashtags: ["pets"],
+    body: "Let Dubu choose every turn on the walk. We ended up behind the bakery, which I think was his plan all along.",
+  },
+  {
+    writtenAt: { daysAgo: 6, time: "22:20" },
+    emotion: "calm",
+    hashtags: ["music"],
+    body: "Listened to one album from start to finish, lying on the floor.",
+  },
+  {
+    writtenAt: { daysAgo: 9, time: "23:05" },
+    emotion: "anxiety",
+    hashtags: ["family", "anxiety"],
+    body: "I'm going to tell Mum tomorrow. I've rehearsed it so often that it sounds like a weather report.",
+  },
+  {
+    writtenAt: { daysAgo: 10, time: "18:45" },
+    emotion: "anger",
+    hashtags: ["work"],
+    body: 'My slides, his name. I said "no worries" and have been worrying ever since. Next time I want to say "I made those."',
+  },
+  {
+    writtenAt: { daysAgo: 11, time: "20:15" },
+    emotion: "joy",
+    hashtags: ["pets", "small_wins"],
+    body: "Dubu learned to bring his lead. He has now brought it eleven times.",
+  },
+  {
+    writtenAt: { daysAgo: 12, time: "07:50" },
+    emotion: "tired",
+    hashtags: ["sleep"],
+    body: "Awake from three to five, composing replies to e-mails that nobody has sent.",
+  },
+  {
+    writtenAt: { daysAgo: 13, time: "21:35" },
+    emotion: "calm",
+    hashtags: ["music"],
+    body: "Booked the piano tuner. Just making the call loosened something.",
+  },
+  {
+    writtenAt: { daysAgo: 14, time: "13:10" },
+    emotion: "gratitude",
+    hashtags: ["work"],
+    body: "It was a spreadsheet. She also said that I've been doing good work, and I am writing it here before I explain it away.",
+  },
+  {
+    writtenAt: { daysAgo: 17, time: "22:40" },
+    emotion: "lonely",
+    hashtags: [],
+    body: "Everyone's photos from the dinner that I said no to. I wanted to stay home, and I wanted to be there. Both.",
+  },
+  {
+    writtenAt: { daysAgo: 18, time: "20:00" },
+    emotion: "gratitude",
+    hashtags: ["family"],
+    body: "My brother rang for no reason and we watched the same quiz show over the phone.",
+  },
+  {
+    writtenAt: { daysAgo: 19, time: "09:05" },
+    emotion: "anxiety",
+    hashtags: ["work", "panic"],
+    body: "Tight chest in the lift. Got out two floors early and took the stairs, breathing out on every fourth step. Was only three minutes late.",
+  },
+  {
+    writtenAt: { daysAgo: 20, time: "22:15" },
+    emotion: "calm",
+    hashtags: ["sleep"],
+    body: "The body scan got as far as my knees before I started yawning. Turns out I hold my whole job in my jaw.",
+  },
+  {
+    writtenAt: { daysAgo: 21, time: "19:25" },
+    emotion: "tired",
+    hashtags: ["work"],
+    body: "Deadline met. I expected relief and got a kind of static.",
+  },
+  {
+    writtenAt: { daysAgo: 22, time: "16:40" },
+    emotion: "joy",
+    hashtags: ["small_wins"],
+    body: "Cinema, middle of the row. I forgot to check where the exits were until the credits.",
+  },
+  {
+    writtenAt: { daysAgo: 25, time: "21:55" },
+    emotion: "sadness",
+    hashtags: ["family"],
+    body: "Grandma's birthday. I made her radish soup and it was close, which was somehow worse than getting it wrong.",
+  },
+  {
+    writtenAt: { daysAgo: 26, time: "22:25" },
+    emotion: "calm",
+    hashtags: ["music"],
+    body: "Washed up slowly with the piano playlist on. Warm water, one plate at a time.",
+  },
+  {
+    writtenAt: { daysAgo: 27, time: "08:20" },
+    emotion: "anxiety",
+    hashtags: ["work", "anxiety"],
+    body: "Presenting at eleven. What I know: I have prepared, it lasts fifteen minutes, and nobody can see a heartbeat.",
+  },
+  {
+    writtenAt: { daysAgo: 27, time: "19:00" },
+    emotion: "joy",
+    hashtags: ["small_wins"],
+    body: "Did it. My voice wobbled on the first slide and then got interested in the subject.",
+  },
+  {
+    writtenAt: { daysAgo: 29, time: "07:40" },
+    emotion: "tired",
+    hashtags: ["sleep"],
+    body: "Coffee after four is a loan with terrible interest. Noting it here for the third time.",
+  },
+  {
+    writtenAt: { daysAgo: 30, time: "20:50" },
+    emotion: "gratitude",
+    hashtags: ["pets"],
+    body: "Cried a bit on the kitchen floor. Dubu brought me one of his socks, meaning one of my socks.",
+  },
+];
