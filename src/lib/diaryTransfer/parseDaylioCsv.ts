@@ -55,7 +55,9 @@ function parseRecord(
 
   const minuteStart = parseISO(`${localDate}T${localTime}`).getTime();
   if (minuteStart < 0) return createSkippedRow(lineNumber, "invalid-date", record.date);
-  if (minuteStart > now) return createSkippedRow(lineNumber, "future-date", record.date);
+  if (minuteStart > now) {
+    return createSkippedRow(lineNumber, "future-date", `${record.date} ${record.time}`);
+  }
 
   // Rows of one minute lie a second apart, which orders them and leaves room for continuations.
   const second = Math.min(indexInMinute, LAST_SECOND_OF_MINUTE);
