@@ -2,6 +2,7 @@ import { getNicknameId } from "@bandi/domain";
 
 import { deleteAuthUser } from "./deleteAuthUser";
 import { withdrawSharedContent } from "./withdrawSharedContent";
+import { getServerTime } from "../common/clock";
 import { type Caller, defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -21,7 +22,7 @@ function markAccountDeleted({ id, signedInAt }: Caller): Promise<void> {
     if (deletedAccount) {
       return;
     }
-    const isSignInRecent = Date.now() - signedInAt <= MAX_SIGN_IN_AGE_MS;
+    const isSignInRecent = getServerTime() - signedInAt <= MAX_SIGN_IN_AGE_MS;
     if (!isSignInRecent) {
       throw createRefusal(
         "recent-sign-in-required",
@@ -29,7 +30,7 @@ function markAccountDeleted({ id, signedInAt }: Caller): Promise<void> {
       );
     }
 
-    transaction.create(getRef("deletedAccounts", id), { id, deletedAt: Date.now() });
+    transaction.create(getRef("deletedAccounts", id), { id, deletedAt: getServerTime() });
     // An account that never finished onboarding has none of these documents.
     if (user) {
       transaction.delete(getRef("users", id));

@@ -4,6 +4,7 @@ import type { CollectionName, DeletedAccount } from "@bandi/domain";
 
 import { deleteAuthUser } from "./deleteAuthUser";
 import { withdrawSharedContent } from "./withdrawSharedContent";
+import { getServerTime } from "../common/clock";
 import { getCollection, getRef } from "../common/documents";
 import { firestore } from "../common/firebase";
 import { deleteQueryResults } from "../common/pagedWrites";
@@ -45,7 +46,7 @@ export async function purgeAccount({ id: userId, deletedAt }: DeletedAccount): P
   }
 
   // Without the marker, an unexpired ID token could create the user again.
-  const haveTokensExpired = !hadAuthUser && Date.now() - deletedAt > ID_TOKEN_LIFETIME_MS;
+  const haveTokensExpired = !hadAuthUser && getServerTime() - deletedAt > ID_TOKEN_LIFETIME_MS;
   if (haveTokensExpired) {
     await getRef("deletedAccounts", userId).delete();
   }

@@ -3,6 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { type Comment, type Entry, getUserBlockId } from "@bandi/domain";
 
 import { updateCommentCount } from "./updateCommentCount";
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -65,7 +66,7 @@ export const addComment = defineCallable("addComment", (request, caller) => {
       authorNickname: user.nickname,
       body,
       status: "active",
-      createdAt: Date.now(),
+      createdAt: getServerTime(),
     };
     consumeDailyLimit(transaction, user, "comment");
     transaction.create(getRef("comments", commentId), comment);

@@ -1,6 +1,7 @@
 import { FieldValue, GrpcStatus, Timestamp } from "firebase-admin/firestore";
 import { onDocumentWritten } from "firebase-functions/firestore";
 
+import { getServerTime } from "../common/clock";
 import { getRef } from "../common/documents";
 import { firestore } from "../common/firebase";
 import { hasErrorCode } from "../common/hasErrorCode";
@@ -20,7 +21,7 @@ async function incrementOncePerEvent(
   delta: number,
 ): Promise<void> {
   // A TTL policy requires a Timestamp.
-  const expiresAt = Timestamp.fromMillis(Date.now() + EVENT_MARKER_TTL_MS);
+  const expiresAt = Timestamp.fromMillis(getServerTime() + EVENT_MARKER_TTL_MS);
   try {
     await firestore
       .batch()

@@ -4,6 +4,7 @@ import isEqual from "lodash/isEqual";
 import type { AccountFlags, Entry, EntryContent } from "@bandi/domain";
 
 import { writeEntry } from "./writeEntry";
+import { getServerTime } from "../common/clock";
 import { createRefusal } from "../common/refusals";
 import { assertNotSuspended } from "../users/userAccess";
 
@@ -40,7 +41,7 @@ export async function applyRevision(
     assertNotSuspended(accountFlags);
   }
 
-  const entry = { ...storedEntry, ...content, revision, updatedAt: Date.now() };
+  const entry = { ...storedEntry, ...content, revision, updatedAt: getServerTime() };
   await writeEntry(transaction, storedEntry, entry);
   return entry;
 }

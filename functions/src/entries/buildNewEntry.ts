@@ -1,10 +1,12 @@
 import type { Entry, EntryContent, User } from "@bandi/domain";
 
+import { getServerTime } from "../common/clock";
+
 type NewEntryFields = EntryContent & Pick<Entry, "id" | "revision" | "localDate" | "createdAt">;
 
 export function buildNewEntry(author: User, fields: NewEntryFields): Entry {
   // Capped, or a wrong clock would pin the entry to the top of the feeds.
-  const createdAt = Math.min(fields.createdAt, Date.now());
+  const createdAt = Math.min(fields.createdAt, getServerTime());
   return {
     id: fields.id,
     authorId: author.id,

@@ -3,6 +3,7 @@ import sumBy from "lodash/sumBy";
 
 import type { LocalDate, User, WattTransaction } from "@bandi/domain";
 
+import { getServerTime } from "../common/clock";
 import { getRef } from "../common/documents";
 import { createRefusal } from "../common/refusals";
 
@@ -46,7 +47,7 @@ export function applyLedgerChanges(
       id: ref.id,
       userId: user.id,
       rewardDate: null,
-      createdAt: Date.now(),
+      createdAt: getServerTime(),
       ...change,
     });
   }

@@ -13,6 +13,7 @@ import {
 } from "@bandi/domain";
 
 import { applyLedgerChanges } from "./ledger";
+import { getServerTime } from "../common/clock";
 import { getRef } from "../common/documents";
 
 export interface RewardSource {
@@ -31,7 +32,7 @@ interface ReversalOptions extends RewardOptions {
 }
 
 function getCurrentDailyRewards(user: User, timeZone: string): DailyCounts<RewardReason> {
-  return advanceDailyCounts(user.dailyRewards, getDateInTimeZone(Date.now(), timeZone));
+  return advanceDailyCounts(user.dailyRewards, getDateInTimeZone(getServerTime(), timeZone));
 }
 
 /** Returns the watts earned, which are 0 once the daily cap is reached. */

@@ -1,5 +1,6 @@
 import { getUnlockId, hasMinimumListeningTime } from "@bandi/domain";
 
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -45,7 +46,7 @@ export const completeSession = defineCallable("completeSession", (request, calle
       id: sessionId,
       userId,
       meditationId,
-      startedAt: Math.min(request.startedAt, Date.now()),
+      startedAt: Math.min(request.startedAt, getServerTime()),
       listenedSec,
       completed: true,
       localDate,

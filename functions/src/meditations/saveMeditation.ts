@@ -1,5 +1,6 @@
 import sortBy from "lodash/sortBy";
 
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -26,7 +27,7 @@ export const saveMeditation = defineCallable("saveMeditation", (request, caller)
     });
     transaction.set(meditationRef, {
       ...meditation,
-      createdAt: storedMeditation?.createdAt ?? Date.now(),
+      createdAt: storedMeditation?.createdAt ?? getServerTime(),
     });
   }),
 );

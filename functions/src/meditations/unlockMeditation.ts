@@ -1,5 +1,6 @@
 import { getUnlockId } from "@bandi/domain";
 
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -37,7 +38,7 @@ export const unlockMeditation = defineCallable("unlockMeditation", (request, cal
       id: unlockRef.id,
       userId: user.id,
       meditationId,
-      createdAt: Date.now(),
+      createdAt: getServerTime(),
     });
   }),
 );

@@ -3,6 +3,7 @@ import { AUTO_HIDE_REPORT_COUNT, getReportId } from "@bandi/domain";
 import { readOpenReports } from "./openReports";
 import { readTarget } from "./readTarget";
 import { hideTarget } from "./targetVisibility";
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -36,7 +37,7 @@ export const createReport = defineCallable("report", (request, caller) =>
       throw createRefusal("own-content", `User ${user.id} wrote target ${request.targetId}`);
     }
 
-    const createdAt = Date.now();
+    const createdAt = getServerTime();
     if (openReports.length + 1 >= AUTO_HIDE_REPORT_COUNT) {
       await hideTarget(transaction, target, { isAutomatic: true, createdAt });
     }

@@ -3,6 +3,7 @@ import { getTargetKey } from "@bandi/domain";
 import { closeReports, readOpenReports } from "./openReports";
 import { readTarget } from "./readTarget";
 import { hideTarget, restoreTarget } from "./targetVisibility";
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -27,7 +28,7 @@ export const resolveReports = defineCallable("resolveReports", (request, caller)
     }
 
     if (action === "hide") {
-      const createdAt = hiddenTarget?.createdAt ?? Date.now();
+      const createdAt = hiddenTarget?.createdAt ?? getServerTime();
       await hideTarget(transaction, target, { isAutomatic: false, createdAt });
     } else if (action === "restore" || hiddenTarget?.isAutomatic) {
       await restoreTarget(transaction, target);

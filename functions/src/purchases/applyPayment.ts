@@ -2,6 +2,7 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { getRefundShortfall, type Payment, type PurchaseStatus, type User } from "@bandi/domain";
 
+import { getServerTime } from "../common/clock";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
@@ -43,7 +44,7 @@ export function applyPayment(payment: Payment): Promise<PurchaseStatus> {
       return storedPurchase.status;
     }
 
-    const createdAt = storedPurchase?.createdAt ?? Date.now();
+    const createdAt = storedPurchase?.createdAt ?? getServerTime();
     transaction.set(getRef("purchases", id), { ...payment, id, createdAt });
     // A deleted account keeps its purchase records, and has no ledger.
     if (!user) {

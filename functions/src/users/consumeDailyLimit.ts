@@ -10,6 +10,7 @@ import {
   type User,
 } from "@bandi/domain";
 
+import { getServerTime } from "../common/clock";
 import { getRef } from "../common/documents";
 import { createRefusal } from "../common/refusals";
 
@@ -20,7 +21,7 @@ export function consumeDailyLimit(
   action: LimitedAction,
   actionCount = 1,
 ): void {
-  const utcDate = getDateInTimeZone(Date.now(), "UTC");
+  const utcDate = getDateInTimeZone(getServerTime(), "UTC");
   const previousActions = advanceDailyCounts(user.dailyActions, utcDate);
   const dailyActions = addDailyCount(previousActions, action, actionCount);
   if (getDailyCount(dailyActions, action) > DAILY_LIMITS[action]) {

@@ -1,6 +1,7 @@
 import { getNicknameId, type RequestOf, type User } from "@bandi/domain";
 
 import { reserveNickname } from "./reserveNickname";
+import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
 import { firestore } from "../common/firebase";
@@ -9,7 +10,7 @@ import { createRefusal } from "../common/refusals";
 const INITIAL_DAILY_COUNTS = { date: "1970-01-01", counts: {} };
 
 function buildNewUser(id: string, { nickname, interests }: RequestOf<"createUser">): User {
-  const now = Date.now();
+  const now = getServerTime();
   return {
     id,
     authId: id,
