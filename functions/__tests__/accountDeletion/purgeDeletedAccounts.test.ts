@@ -2,7 +2,7 @@ import { WriteBatch } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import times from "lodash/times";
 
-import { purgeDeletedAccounts } from "../../src";
+import { purgeDeletedAccounts, updateEmpathyCount } from "../../src";
 import { auth } from "../../src/common/firebase";
 import {
   callAddComment,
@@ -25,7 +25,7 @@ import {
   findCollectionsContaining,
   getDocument,
 } from "../support/database";
-import { writeEmpathy } from "../support/empathyEvents";
+import { captureEmpathyEvent, writeEmpathy } from "../support/empathyEvents";
 import { buildPayment, configureReceiptKey, notifyPayment } from "../support/payments";
 
 jest.mock("firebase-functions/logger");
@@ -115,13 +115,15 @@ it("resumes after a crash", async () => {
   expect(await findCollectionsContaining("resumed_user")).toEqual([]);
 });
 
-it("leaves the entries of other users as they were before the account existed", async () => {
+it("corrects the counts on the entries of other users", async () => {
   const user = await createTestUser();
   const entry = await createTestEntry(await createTestUser());
   await callAddComment(user, entry);
+  await updateEmpathyCount.run(await writeEmpathy(entry, user.id));
   await callDeleteAccount(user);
 
-  await runPurgeAt(NOW + 2 * HOUR_MS);
+  const event = await captureEmpathyEvent(entry, user.id, () => runPurgeAt(NOW + 2 * HOUR_MS));
+  await updateEmpathyCount.run(event);
 
   expect(await getDocument("entries", entry.id)).toEqual(entry);
 });

@@ -4,20 +4,20 @@ import { getEmpathyId } from "@bandi/domain";
 
 import { getRef } from "../../src/common/documents";
 
-// No trigger is registered in a test's project, so these return the event for the test to deliver.
-
-async function captureEvent(ref, write) {
+/** A test's project has no triggers, so this returns the event of `write` for the test to deliver. */
+export async function captureEmpathyEvent(entry, userId, write) {
+  const ref = getRef("empathies", getEmpathyId(entry.id, userId));
   const before = await ref.get();
-  await write();
+  await write(ref);
   return { id: randomUUID(), data: { before, after: await ref.get() } };
 }
 
 export function writeEmpathy(entry, userId) {
-  const ref = getRef("empathies", getEmpathyId(entry.id, userId));
-  return captureEvent(ref, () => ref.set({ id: ref.id, entryId: entry.id, userId, createdAt: 0 }));
+  return captureEmpathyEvent(entry, userId, (ref) =>
+    ref.set({ id: ref.id, entryId: entry.id, userId, createdAt: 0 }),
+  );
 }
 
 export function deleteEmpathy(entry, userId) {
-  const ref = getRef("empathies", getEmpathyId(entry.id, userId));
-  return captureEvent(ref, () => ref.delete());
+  return captureEmpathyEvent(entry, userId, (ref) => ref.delete());
 }
