@@ -3,6 +3,7 @@ import * as z from "zod";
 
 import type { DailyCounts } from "./dailyCounts";
 import type { LimitedAction } from "./dailyLimits";
+import { timestampSchema } from "./dates";
 import { createHashtagListSchema } from "./hashtags";
 import { userIdSchema } from "./ids";
 import { nicknameSchema } from "./nicknames";
@@ -16,16 +17,6 @@ export const MAX_MUTED_TERM_LENGTH = 40;
 
 export const ROLES = ["member", "moderator"] as const;
 export type Role = (typeof ROLES)[number];
-
-/** The only fields of a `User` that its owner may write. */
-export interface UserPreferences {
-  interests: string[];
-  /** `HH:mm` in the phone's time zone. */
-  reminderTime: string | null;
-  /** A term that starts with `#` mutes a hashtag; any other term mutes a word or phrase. */
-  mutedTerms: string[];
-  activityReadAt: number;
-}
 
 export interface User extends UserPreferences {
   id: string;
@@ -68,6 +59,17 @@ export const mutedTermsSchema = z
   .array(mutedTermSchema)
   .overwrite((terms) => uniq(terms))
   .max(MAX_MUTED_TERM_COUNT, VALIDATION_CODES.mutedTermsTooMany);
+
+/** The only fields of a `User` that its owner may write. */
+export const userPreferencesSchema = z.object({
+  interests: interestsSchema,
+  /** `HH:mm` in the phone's time zone. */
+  reminderTime: z.iso.time({ precision: -1 }).nullable(),
+  /** A term that starts with `#` mutes a hashtag; any other term mutes a word or phrase. */
+  mutedTerms: mutedTermsSchema,
+  activityReadAt: timestampSchema,
+});
+export type UserPreferences = z.infer<typeof userPreferencesSchema>;
 
 export const createUserRequestSchema = z.object({
   nickname: nicknameSchema,
