@@ -1,3 +1,4 @@
+const typescriptParser = require("@typescript-eslint/parser");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
@@ -47,6 +48,8 @@ function createLayerRestriction([layer, forbiddenLayers]) {
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "coverage", "test-results"]),
   expoConfig,
+  { files: ["**/*.mts"], languageOptions: { parser: typescriptParser } },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     rules: {
       // TypeScript checks namespace members, and this rule does not see exported types.
@@ -68,6 +71,10 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
     },
   },
   // A log line could carry diary text.

@@ -1,0 +1,10 @@
+// Metro turns each of these files into an asset id.
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.webp" {
+  const assetId: number;
+  export default assetId;
+}
