@@ -1,0 +1,4 @@
+/** The size of `value` as UTF-8 JSON. */
+export function countJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
