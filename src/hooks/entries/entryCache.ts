@@ -1,0 +1,86 @@
+import type { QueryClient } from "@tanstack/react-query";
+import maxBy from "lodash/maxBy";
+
+import { type EntryFilter, matchesEntryFilter } from "@/lib/entryFilters";
+import { type EntryPage, removeEntry, upsertEntry } from "@/lib/entryPages";
+import type { Entry } from "@bandi/domain";
+
+import { QUERY_KEYS } from "../app/queryKeys";
+import type { PagedData } from "../app/usePagedQuery";
+
+// These functions apply a known change to every cached list, so that no list has to be read again.
+
+type PagesUpdater = (pages: EntryPage[], filter: EntryFilter) => EntryPage[];
+
+export function updateEntryList(
+  queryClient: QueryClient,
+  filter: EntryFilter,
+  updatePages: PagesUpdater,
+): void {
+  const queryKey = QUERY_KEYS.entryList(filter);
+  const state = queryClient.getQueryState<PagedData<Entry>>(queryKey);
+  if (state?.data) {
+    // A local change does not make the rest of the list any fresher.
+    const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
+    queryClient.setQueryData(
+      queryKey,
+      { ...state.data, pages: updatePages(state.data.pages, filter) },
+      { updatedAt },
+    );
+  }
+}
+
+function updateEntryLists(queryClient: QueryClient, updatePages: PagesUpdater): void {
+  for (const { queryKey } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: QUERY_KEYS.entryLists })) {
+    updateEntryList(queryClient, queryKey[1] as EntryFilter, updatePages);
+  }
+}
+
+/** After a write: a fetch that started before it would put the old version back. */
+export function restartEntryFetches(queryClient: QueryClient): void {
+  const filters = { queryKey: QUERY_KEYS.entryLists, fetchStatus: "fetching" } as const;
+  for (const { queryKey } of queryClient.getQueryCache().findAll(filters)) {
+    void queryClient
+      .cancelQueries({ queryKey, exact: true })
+      .then(() => queryClient.invalidateQueries({ queryKey, exact: true }));
+  }
+}
+
+export function cacheEntry(queryClient: QueryClient, entry: Entry): void {
+  queryClient.setQueriesData({ queryKey: QUERY_KEYS.entry(entry.id) }, entry);
+  updateEntryLists(queryClient, (pages, filter) =>
+    matchesEntryFilter(entry, filter) ? upsertEntry(pages, entry) : removeEntry(pages, entry.id),
+  );
+}
+
+export function evictEntry(queryClient: QueryClient, entryId: string): void {
+  queryClient.setQueriesData({ queryKey: QUERY_KEYS.entry(entryId) }, null);
+  updateEntryLists(queryClient, (pages) => removeEntry(pages, entryId));
+}
+
+/** For changes that affect neither the order of entries nor the lists that they belong to. */
+export function mapCachedEntries(
+  queryClient: QueryClient,
+  mapEntry: (entry: Entry) => Entry,
+): void {
+  queryClient.setQueriesData<Entry | null>(
+    { queryKey: QUERY_KEYS.singleEntries },
+    (entry) => entry && mapEntry(entry),
+  );
+  updateEntryLists(queryClient, (pages) =>
+    pages.map((page) => ({ ...page, items: page.items.map(mapEntry) })),
+  );
+}
+
+export function findCachedEntry(
+  queryClient: QueryClient,
+  entryId: string | null,
+): Entry | undefined {
+  const copies = queryClient
+    .getQueriesData<PagedData<Entry>>({ queryKey: QUERY_KEYS.entryLists })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items.filter(({ id }) => id === entryId));
+  return maxBy(copies, "revision");
+}
