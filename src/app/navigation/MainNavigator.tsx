@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createDrawerNavigator, type DrawerNavigationOptions } from "@react-navigation/drawer";
+import { type ReactNode, useEffect } from "react";
+
+import { useReminderSync } from "@/hooks/account/useReminder";
+import { useServices } from "@/hooks/app/useServices";
+import { useProfileEntries } from "@/hooks/entries/useDiary";
+import { useOutboxSync } from "@/hooks/outbox/useOutboxSync";
+
+import DrawerMenu from "./DrawerMenu";
+import TabBar from "./TabBar";
+import type { DrawerParamList, RootStackScreenProps, TabParamList } from "./types";
+import FeedScreen from "../screens/FeedScreen";
+import MeditateScreen from "../screens/MeditateScreen";
+import ProfileScreen from "../screens/ProfileScreen";
+import SoundsScreen from "../screens/SoundsScreen";
+import StatisticsScreen from "../screens/StatisticsScreen";
+
+const Drawer = createDrawerNavigator<DrawerParamList>();
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const DRAWER_OPTIONS: DrawerNavigationOptions = {
+  headerShown: false,
+  drawerType: "front",
+  drawerStyle: { width: 288, borderTopRightRadius: 28, borderBottomRightRadius: 28 },
+};
+
+function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Meditate" component={MeditateScreen} />
+      <Tab.Screen name="Sounds" component={SoundsScreen} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** Work that goes on whatever screen is open. As a component, it re-renders no navigator. */
+function BackgroundTasks(): ReactNode {
+  useOutboxSync();
+  useReminderSync();
+  // Keeps the recent diary in the offline cache, even if Profile is never opened.
+  useProfileEntries(true);
+  return null;
+}
+
+export default function MainNavigator({ navigation }: RootStackScreenProps<"Main">): ReactNode {
+  const { reminderScheduler } = useServices();
+
+  useEffect(
+    () => reminderScheduler.subscribeToTaps(() => navigation.navigate("Composer")),
+    [reminderScheduler, navigation],
+  );
+
+  return (
+    <>
+      <BackgroundTasks />
+      <Drawer.Navigator
+        screenOptions={DRAWER_OPTIONS}
+        drawerContent={(props) => <DrawerMenu onClose={props.navigation.closeDrawer} />}
+      >
+        <Drawer.Screen name="Tabs" component={TabNavigator} />
+      </Drawer.Navigator>
+    </>
+  );
+}

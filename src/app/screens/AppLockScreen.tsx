@@ -1,0 +1,31 @@
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import CrisisHelpLink from "@/components/safety/CrisisHelpLink";
+import Button from "@/ui/Button";
+import Screen from "@/ui/screen/Screen";
+import ScrollContent from "@/ui/screen/ScrollContent";
+import EmptyState from "@/ui/states/EmptyState";
+
+/** The system prompt opens on a tap and not by itself, so it never covers the link to help. */
+export default function AppLockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
+  const { t } = useTranslation();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Screen navigationButton={null}>
+      <ScrollContent>
+        <EmptyState
+          coverKey="night"
+          title={t("appLock.lockedTitle")}
+          description={t("appLock.lockedDescription")}
+        >
+          <Button icon="fingerprint" label={t("appLock.open")} onPress={() => onUnlock()} />
+        </EmptyState>
+        <CrisisHelpLink />
+      </ScrollContent>
+    </Screen>
+  );
+}
