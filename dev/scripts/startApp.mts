@@ -1,0 +1,28 @@
+// Runs under runWithBackend.mts: seeds the emulators, then serves the dev entry.
+import { spawnSync } from "node:child_process";
+
+import { PORTS } from "../backendConfig";
+import { seedDatabase } from "../seed/seedDatabase";
+import { TEST_LOGINS, TEST_PASSWORD } from "../seed/testLogins";
+
+await seedDatabase();
+
+const loginLines = TEST_LOGINS.map(
+  ({ email, description }) => `  ${email.padEnd(24)}${description}`,
+);
+console.log(`
+Browser preview: http://localhost:${PORTS.metro}
+Phone: open a development build (docs/development.md)
+
+Test logins, with the password ${TEST_PASSWORD}
+${loginLines.join("\n")}
+
+Ctrl-C stops everything.
+`);
+
+const { status } = spawnSync(
+  "expo",
+  ["start", "dev", "--dev-client", `--port=${PORTS.metro}`, `--${process.env.BANDI_NETWORK}`],
+  { stdio: "inherit" },
+);
+process.exit(status ?? 0);

@@ -1,0 +1,1 @@
+export { seedCatalogue as default } from "../../dev/seed/seedCatalogue";
