@@ -47,6 +47,7 @@ module.exports = {
       displayName: "ios",
       preset: "jest-expo/ios",
       testMatch: ["<rootDir>/src/{app,components,hooks,i18n,services,ui}/**/*.test.{ts,tsx}"],
+      testPathIgnorePatterns: ["<rootDir>/src/services/firebase/"],
     },
     {
       ...nativeConfig,
@@ -59,6 +60,12 @@ module.exports = {
       displayName: "server",
       setupFiles: ["<rootDir>/functions/__tests__/support/setUpEnvironment.ts"],
       testMatch: ["<rootDir>/{functions,dev/seed}/**/*.test.ts"],
+    },
+    {
+      ...nodeConfig,
+      displayName: "client",
+      setupFiles: ["<rootDir>/functions/__tests__/support/setUpEnvironment.ts"],
+      testMatch: ["<rootDir>/src/services/firebase/**/*.test.ts"],
     },
   ],
   collectCoverageFrom: ["{src,domain/src,functions/src}/**/*.{ts,tsx}", "!**/__tests__/**"],
