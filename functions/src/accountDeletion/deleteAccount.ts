@@ -5,15 +5,15 @@ import { withdrawSharedContent } from "./withdrawSharedContent";
 import { getServerTime } from "../common/clock";
 import { type Caller, defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
 import { BULK_OPTIONS } from "../common/runtimeOptions";
+import { runTransaction } from "../common/runTransaction";
 import { assertCallerMatches } from "../users/userAccess";
 
 const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;
 
 function markAccountDeleted({ id, signedInAt }: Caller): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, deletedAccount] = await readDocuments(transaction, [
       getRef("users", id),
       getRef("deletedAccounts", id),

@@ -6,8 +6,8 @@ import { updateCommentCount } from "./updateCommentCount";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { hasContent } from "../common/tombstones";
 import { isEntryVisibleTo } from "../entries/entryAccess";
 import { getWattTransactionRef } from "../ledger/ledger";
@@ -32,7 +32,7 @@ export const addComment = defineCallable("addComment", (request, caller) => {
   const { commentId, entryId, body, timeZone } = request;
   const source: RewardSource = { reason: "comment", refId: commentId };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, accountFlags, entry, storedComment, reward] = await readDocuments(transaction, [
       getRef("users", caller.id),
       getRef("accountFlags", caller.id),

@@ -3,8 +3,8 @@ import { getTargetKey, type ReportTarget } from "@bandi/domain";
 import { updateCommentCount } from "./updateCommentCount";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { createTombstone } from "../common/tombstones";
 import { getWattTransactionRef } from "../ledger/ledger";
 import { reverseReward, type RewardSource } from "../ledger/rewards";
@@ -15,7 +15,7 @@ export const deleteComment = defineCallable("deleteComment", ({ commentId, timeZ
   const source: RewardSource = { reason: "comment", refId: commentId };
   const target: ReportTarget = { targetType: "comment", targetId: commentId };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, comment, reward, reversal] = await readDocuments(transaction, [
       getRef("users", caller.id),
       getRef("comments", commentId),

@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot, Transaction } from "firebase-admin/firestore";
 
-import { firestore } from "./firebase";
+import { runTransaction } from "./runTransaction";
 
 const PAGE_SIZE = 300;
 
@@ -19,7 +19,7 @@ export async function processQueryPages<Data>(
   let pageQuery = query.limit(PAGE_SIZE);
 
   while (hasNextPage) {
-    const snapshots = await firestore.runTransaction(async (transaction) => {
+    const snapshots = await runTransaction(async (transaction) => {
       const { docs } = await transaction.get(pageQuery);
       await processPage(transaction, docs);
       return docs;

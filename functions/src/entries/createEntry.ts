@@ -4,8 +4,8 @@ import { assertOwnEntry, canUseEntryId } from "./entryAccess";
 import { writeEntry } from "./writeEntry";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { getWattTransactionRef } from "../ledger/ledger";
 import { grantReward, type RewardSource } from "../ledger/rewards";
 import { consumeDailyLimit } from "../users/consumeDailyLimit";
@@ -16,7 +16,7 @@ export const createEntry = defineCallable("createEntry", (request, caller) => {
   const { entryId, timeZone } = request;
   const source: RewardSource = { reason: "entry", refId: entryId };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, accountFlags, storedEntry, reward] = await readDocuments(transaction, [
       getRef("users", caller.id),
       getRef("accountFlags", caller.id),

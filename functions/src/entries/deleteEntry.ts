@@ -5,9 +5,9 @@ import { eraseEntryDependents } from "./eraseEntryDependents";
 import { writeEntry } from "./writeEntry";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
 import { BULK_OPTIONS } from "../common/runtimeOptions";
+import { runTransaction } from "../common/runTransaction";
 import { createTombstone } from "../common/tombstones";
 import { getWattTransactionRef } from "../ledger/ledger";
 import { reverseReward, type RewardSource } from "../ledger/rewards";
@@ -20,7 +20,7 @@ function replaceEntryWithTombstone(
 ): Promise<number> {
   const source: RewardSource = { reason: "entry", refId: entryId };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, storedEntry, reward, reversal] = await readDocuments(transaction, [
       getRef("users", userId),
       getRef("entries", entryId),

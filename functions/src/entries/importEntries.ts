@@ -4,7 +4,7 @@ import { buildNewEntry } from "./buildNewEntry";
 import { getImportedEntryId } from "./importedEntryIds";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
+import { runTransaction } from "../common/runTransaction";
 import { hasContent } from "../common/tombstones";
 import { consumeDailyLimit } from "../users/consumeDailyLimit";
 import { assertCallerMatches, assertUserExists } from "../users/userAccess";
@@ -33,7 +33,7 @@ export const importEntries = defineCallable("importEntries", ({ userId, entries 
   const rows = entries.map((row) => ({ ...row, id: getImportedEntryId(userId, row.sourceKey) }));
   const entryIds = rows.flatMap((row) => [row.id, row.originalEntryId]).filter((id) => id !== null);
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, ...storedEntries] = await readDocuments(transaction, [
       getRef("users", userId),
       ...entryIds.map((id) => getRef("entries", id)),

@@ -1,10 +1,10 @@
 import { applyRevision } from "./applyRevision";
 import { readOwnEntry } from "./readOwnEntry";
 import { defineCallable } from "../common/defineCallable";
-import { firestore } from "../common/firebase";
+import { runTransaction } from "../common/runTransaction";
 
 export const setEntryLock = defineCallable("setEntryLock", ({ entryId, isLocked }, caller) =>
-  firestore.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const { storedEntry, accountFlags } = await readOwnEntry(transaction, entryId, caller.id);
     if (storedEntry.isLocked === isLocked) {
       return { entry: storedEntry };

@@ -3,8 +3,8 @@ import { getUnlockId, hasMinimumListeningTime } from "@bandi/domain";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { getWattTransactionRef } from "../ledger/ledger";
 import { grantReward, type RewardSource } from "../ledger/rewards";
 import { assertCallerMatches, assertUserExists } from "../users/userAccess";
@@ -14,7 +14,7 @@ export const completeSession = defineCallable("completeSession", (request, calle
   assertCallerMatches(caller, userId);
   const source: RewardSource = { reason: "meditation", refId: sessionId };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, storedSession, meditation, unlock, reward] = await readDocuments(transaction, [
       getRef("users", userId),
       getRef("sessions", sessionId),

@@ -3,11 +3,11 @@ import sortBy from "lodash/sortBy";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
+import { runTransaction } from "../common/runTransaction";
 import { assertModerator } from "../users/userAccess";
 
 export const saveMeditation = defineCallable("saveMeditation", (request, caller) =>
-  firestore.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const { audioKey, captions, ...meditation } = request;
     const meditationRef = getRef("meditations", meditation.id);
     const audioRef = getRef("meditationAudio", meditation.id);

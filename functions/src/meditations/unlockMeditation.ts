@@ -3,13 +3,13 @@ import { getUnlockId } from "@bandi/domain";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { applyLedgerChanges } from "../ledger/ledger";
 import { assertUserExists } from "../users/userAccess";
 
 export const unlockMeditation = defineCallable("unlockMeditation", (request, caller) =>
-  firestore.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const { meditationId, expectedPriceWatts } = request;
     const unlockRef = getRef("unlocks", getUnlockId(caller.id, meditationId));
     const [user, meditation, storedUnlock] = await readDocuments(transaction, [

@@ -2,8 +2,8 @@ import type { AccountFlags } from "@bandi/domain";
 
 import { type Caller, defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { assertModerator } from "../users/userAccess";
 
 function updateAccountFlags(
@@ -11,7 +11,7 @@ function updateAccountFlags(
   userId: string,
   changes: Partial<AccountFlags>,
 ): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, accountFlags] = await readDocuments(transaction, [
       getRef("users", caller.id),
       getRef("accountFlags", userId),

@@ -6,14 +6,14 @@ import { hideTarget } from "./targetVisibility";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { isEntryVisibleTo } from "../entries/entryAccess";
 import { consumeDailyLimit } from "../users/consumeDailyLimit";
 import { assertNotSuspended, assertUserExists } from "../users/userAccess";
 
 export const createReport = defineCallable("report", (request, caller) =>
-  firestore.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const reportRef = getRef("reports", getReportId(request, caller.id));
     const [user, accountFlags, storedReport] = await readDocuments(transaction, [
       getRef("users", caller.id),

@@ -6,12 +6,12 @@ import { hideTarget, restoreTarget } from "./targetVisibility";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { assertModerator } from "../users/userAccess";
 
 export const resolveReports = defineCallable("resolveReports", (request, caller) =>
-  firestore.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const { action, targetType, targetId } = request;
     const [user, hiddenTarget] = await readDocuments(transaction, [
       getRef("users", caller.id),

@@ -4,8 +4,8 @@ import { getRefundShortfall, type Payment, type PurchaseStatus, type User } from
 
 import { getServerTime } from "../common/clock";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 import { applyLedgerChanges } from "../ledger/ledger";
 
 /** Receipts repeat and arrive in any order, so a purchase only ever moves to a higher rank. */
@@ -32,7 +32,7 @@ function debitRefund(transaction: Transaction, user: User, payment: Payment): vo
 export function applyPayment(payment: Payment): Promise<PurchaseStatus> {
   const { providerPaymentId: id, userId, packWatts, status } = payment;
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [user, storedPurchase] = await readDocuments(transaction, [
       getRef("users", userId),
       getRef("purchases", id),

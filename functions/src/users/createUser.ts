@@ -4,8 +4,8 @@ import { reserveNickname } from "./reserveNickname";
 import { getServerTime } from "../common/clock";
 import { defineCallable } from "../common/defineCallable";
 import { getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { createRefusal } from "../common/refusals";
+import { runTransaction } from "../common/runTransaction";
 
 const INITIAL_DAILY_COUNTS = { date: "1970-01-01", counts: {} };
 
@@ -29,7 +29,7 @@ function buildNewUser(id: string, { nickname, interests }: RequestOf<"createUser
 }
 
 export const createUser = defineCallable("createUser", (request, caller) =>
-  firestore.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const nicknameId = getNicknameId(request.nickname);
     const [storedUser, deletedAccount, storedReservation] = await readDocuments(transaction, [
       getRef("users", caller.id),

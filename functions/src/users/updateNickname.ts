@@ -4,9 +4,9 @@ import { reserveNickname } from "./reserveNickname";
 import { assertUserExists } from "./userAccess";
 import { defineCallable } from "../common/defineCallable";
 import { getCollection, getRef, readDocuments } from "../common/documents";
-import { firestore } from "../common/firebase";
 import { processQueryPages } from "../common/pagedWrites";
 import { BULK_OPTIONS } from "../common/runtimeOptions";
+import { runTransaction } from "../common/runTransaction";
 
 interface NicknameCopy {
   collectionName: CollectionName;
@@ -21,7 +21,7 @@ const NICKNAME_COPIES: NicknameCopy[] = [
 ];
 
 function renameUser(userId: string, nickname: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const nicknameId = getNicknameId(nickname);
     const [user, storedReservation] = await readDocuments(transaction, [
       getRef("users", userId),
