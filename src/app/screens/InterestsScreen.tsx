@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import InterestPicker from "@/components/account/InterestPicker";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
@@ -28,6 +29,11 @@ export default function InterestsScreen(): ReactNode {
   );
   useFormExit({ isDirty: form.formState.isDirty, isSaved: update.isSuccess });
 
+  function handleSave(): void {
+    Keyboard.dismiss();
+    void submitForm();
+  }
+
   return (
     <FormProvider {...form}>
       <Screen
@@ -37,7 +43,7 @@ export default function InterestsScreen(): ReactNode {
             isCompact
             label={t("common.save")}
             isPending={update.isPending}
-            onPress={() => submitForm()}
+            onPress={handleSave}
           />
         }
       >

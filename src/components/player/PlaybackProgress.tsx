@@ -21,6 +21,15 @@ export default function PlaybackProgress({ durationSec }: { durationSec: number 
   const [drag, setDrag] = useState<Drag | null>(null);
   const elapsedSec = Math.floor(drag?.currentSec ?? positionSec);
 
+  /** A screen reader changes the value without a drag. */
+  function changeValue(currentSec: number): void {
+    if (drag) {
+      setDrag({ ...drag, currentSec });
+    } else {
+      controller.seekTo(currentSec);
+    }
+  }
+
   function finishDrag(targetSec: number): void {
     controller.seekTo(targetSec);
     setDrag(null);
@@ -34,7 +43,7 @@ export default function PlaybackProgress({ durationSec }: { durationSec: number 
         valueText={formatPlaybackTime(elapsedSec)}
         maximumValue={durationSec}
         onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
-        onValueChange={(currentSec) => setDrag((current) => current && { ...current, currentSec })}
+        onValueChange={changeValue}
         onSlidingComplete={finishDrag}
       />
       <View style={[layoutStyles.splitRow, styles.times]}>

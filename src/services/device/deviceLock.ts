@@ -21,13 +21,17 @@ export const deviceLock: DeviceLock = {
     return success;
   },
 
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === "ios") {
       return isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();
     }
-    // Android blanks the preview only together with screenshots.
-    return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // Android blanks the preview only together with screenshots. The flag is reset first, because
+    // the module skips a repeated call, although a recreated Activity has lost the flag.
+    await allowScreenCaptureAsync();
+    if (isEnabled) {
+      await preventScreenCaptureAsync();
+    }
   },
 };
