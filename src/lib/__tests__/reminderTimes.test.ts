@@ -1,0 +1,10 @@
+import { parseReminderTime, serializeReminderTime } from "../reminderTimes";
+
+it.each([
+  ["00:00", { hour: 0, minute: 0 }],
+  ["08:09", { hour: 8, minute: 9 }],
+  ["23:59", { hour: 23, minute: 59 }],
+])("converts between %s and %j", (reminderTime, timeOfDay) => {
+  expect(parseReminderTime(reminderTime)).toEqual(timeOfDay);
+  expect(serializeReminderTime(timeOfDay)).toBe(reminderTime);
+});
