@@ -53,7 +53,10 @@ module.exports = {
       ...nativeConfig,
       displayName: "android",
       preset: "jest-expo/android",
-      testMatch: ["<rootDir>/src/services/device/**/*.test.ts"],
+      testMatch: [
+        "<rootDir>/src/services/device/**/*.test.ts",
+        "<rootDir>/src/app/__tests__/lifecycle.test.ts",
+      ],
     },
     {
       ...nodeConfig,
@@ -65,6 +68,7 @@ module.exports = {
       ...nodeConfig,
       displayName: "client",
       setupFiles: ["<rootDir>/functions/__tests__/support/setUpEnvironment.ts"],
+      setupFilesAfterEnv: ["<rootDir>/src/services/firebase/__tests__/support/setUpIndexCheck.ts"],
       testMatch: ["<rootDir>/src/services/firebase/**/*.test.ts"],
     },
   ],
