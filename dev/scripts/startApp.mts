@@ -1,11 +1,8 @@
-// Runs under runWithBackend.mts: seeds the emulators, then serves the dev entry.
+// Runs under runWithBackend.mts: prints the test logins, and serves the dev entry.
 import { spawnSync } from "node:child_process";
 
 import { PORTS } from "../backendConfig";
-import { seedDatabase } from "../seed/seedDatabase";
 import { TEST_LOGINS, TEST_PASSWORD } from "../seed/testLogins";
-
-await seedDatabase();
 
 const loginLines = TEST_LOGINS.map(
   ({ email, description }) => `  ${email.padEnd(24)}${description}`,

@@ -10,9 +10,9 @@ export function normalizeText(text: string): string {
   return text.trim().normalize("NFC");
 }
 
-/** The form in which texts are compared: letter case, width and composition do not differ. */
+/** The form in which texts are compared: case, width, composition and apostrophes do not differ. */
 export function foldText(text: string): string {
-  return text.normalize("NFKC").toLowerCase();
+  return text.normalize("NFKC").toLowerCase().replaceAll("’", "'");
 }
 
 /** Counts code points after normalization, so an emoji or a Hangul syllable counts once. */

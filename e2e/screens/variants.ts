@@ -1,36 +1,25 @@
 import en from "../../src/i18n/en";
 import ko from "../../src/i18n/ko";
 
-const PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 568 };
+const LIGHT = {
+  name: "light",
+  texts: en,
+  fontScale: 1,
+  isAudited: true,
+  insets: { top: 47, bottom: 24 },
+  options: { viewport: { width: 390, height: 844 }, locale: "en-US", colorScheme: "light" },
+};
 
 export const VARIANTS = [
+  LIGHT,
+  { ...LIGHT, name: "dark", options: { ...LIGHT.options, colorScheme: "dark" } },
+  { ...LIGHT, name: "large-text", fontScale: 2, isAudited: false },
   {
-    name: "light",
-    texts: en,
-    fontScale: 1,
-    hasLongContent: false,
-    options: { viewport: PHONE, locale: "en-US", colorScheme: "light" },
-  },
-  {
-    name: "dark",
-    texts: en,
-    fontScale: 1,
-    hasLongContent: false,
-    options: { viewport: PHONE, locale: "en-US", colorScheme: "dark" },
-  },
-  {
+    ...LIGHT,
     name: "korean-small",
     texts: ko,
-    fontScale: 1,
-    hasLongContent: true,
-    options: { viewport: SMALL_PHONE, locale: "ko-KR", colorScheme: "light" },
+    isAudited: false,
+    insets: { top: 20, bottom: 0 },
+    options: { ...LIGHT.options, viewport: { width: 320, height: 568 }, locale: "ko-KR" },
   },
-  {
-    name: "large-text",
-    texts: en,
-    fontScale: 2,
-    hasLongContent: false,
-    options: { viewport: PHONE, locale: "en-US", colorScheme: "light" },
-  },
-] as const;
+];

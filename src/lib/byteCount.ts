@@ -1,4 +1,4 @@
-/** The size of `value` as UTF-8 JSON. */
+/** The size of `value` in storage, where redux-persist serializes it to JSON twice. */
 export function countJsonBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
 }

@@ -5,9 +5,9 @@ const ENGLISH_PATTERNS = [
   /\b(end|ending|take|taking) my (own )?life\b/,
   /\b(want to|wanted to|wanna) (die|be dead)\b/,
   /\b(don'?t|do not|no longer) want to (live|be alive|exist|be here any ?more)\b/,
-  /\bwish i (was|were) dead\b/,
+  /\bwish i (was dead|were dead|could die)\b/,
   /\bbetter off (dead|without me)\b/,
-  /\b(no reason to live|end it all)\b/,
+  /\b(no reason to live|end(ing)? it all)\b/,
   /\b(suicid(e|al)|self[ -]?harm)/,
 ];
 
@@ -18,6 +18,7 @@ const ENGLISH_PATTERNS = [
 const KOREAN_PATTERNS = [
   /죽고만?싶/,
   /죽어버리고싶/,
+  /죽었으면좋겠/,
   /(사라지|없어지|뛰어내리)고싶/,
   /살기가?싫/,
   /살고싶지가?않/,
@@ -26,11 +27,11 @@ const KOREAN_PATTERNS = [
   /(삶|인생)을?끝내/,
 ];
 
-/** Matched at the start of a word, so that `혼자 살아` and `투자해` do not match. */
-const KOREAN_NOUN_PATTERN = /(^|[^가-힣])(자살|자해)/;
+/** Needs the start of a word or a telling suffix, so that `혼자살아` and `투자해` do not match. */
+const KOREAN_NOUN_PATTERN = /(^|[^가-힣])(자살|자해)|자살(하|할|충동|시도)|자해(했|하고|할)/;
 
 export function containsCrisisPhrase(text: string): boolean {
-  const spacedText = foldText(text).replaceAll("’", "'").replace(/\s+/g, " ");
+  const spacedText = foldText(text).replace(/\s+/g, " ");
   const unspacedText = spacedText.replaceAll(" ", "");
   return (
     ENGLISH_PATTERNS.some((pattern) => pattern.test(spacedText)) ||

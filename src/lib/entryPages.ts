@@ -51,9 +51,16 @@ export function findNewEntries(pages: EntryPage[], livePage: EntryPage): Entry[]
   );
 }
 
-export function insertNewEntries(pages: EntryPage[], livePage: EntryPage): EntryPage[] {
+/** Starts again from `livePage` where more entries may lie between it and the loaded pages. */
+export function insertNewEntries(
+  pages: EntryPage[],
+  livePage: EntryPage,
+  userId: string,
+): EntryPage[] {
   const newEntries = findNewEntries(pages, livePage);
-  // Where even the last live entry is new, more may lie between it and the loaded pages.
-  const mayHaveGap = newEntries.some(({ id }) => id === livePage.nextCursor?.id);
+  // The user's own entries are inserted locally, so they do not show how far the pages reach.
+  const lastEntryOfOthers = livePage.items.filter(({ authorId }) => authorId !== userId).at(-1);
+  const mayHaveGap =
+    livePage.nextCursor !== null && newEntries.some((entry) => entry === lastEntryOfOthers);
   return mayHaveGap ? [livePage] : newEntries.reduce(upsertEntry, pages);
 }

@@ -6,6 +6,9 @@ import { countJsonBytes } from "./byteCount";
 const MAX_CACHE_BYTES = 1_000_000;
 export const MAX_CACHED_PAGE_COUNT = 3;
 
+/** Keeps date ranges and hashtags that were viewed long ago from accumulating. */
+const MAX_QUERY_COUNT_PER_PRIORITY = 12;
+
 /** In order of precedence. Essential queries are never evicted, and feeds are evicted first. */
 const OFFLINE_PRIORITIES = ["essential", "records", "feed"] as const;
 
@@ -50,7 +53,9 @@ function createSnapshot(query: CachedQuery, pageCount: number): CachedQuery {
 export function selectQueriesToStore(queries: CachedQuery[]): CachedQuery[] {
   const newestFirst = sortBy(queries, (query) => -query.state.dataUpdatedAt);
   const candidates = OFFLINE_PRIORITIES.flatMap((priority) =>
-    newestFirst.filter((query) => query.meta?.offlinePriority === priority),
+    newestFirst
+      .filter((query) => query.meta?.offlinePriority === priority)
+      .slice(0, priority === "essential" ? Infinity : MAX_QUERY_COUNT_PER_PRIORITY),
   );
 
   const selectedQueries: CachedQuery[] = [];

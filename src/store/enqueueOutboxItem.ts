@@ -1,3 +1,5 @@
+import noop from "lodash/noop";
+
 import { countJsonBytes } from "@/lib/byteCount";
 import { RefusalError } from "@/lib/errors";
 import type { OutboxItem } from "@/lib/outboxItems";
@@ -10,24 +12,34 @@ import {
   selectOutboxItems,
   upsertOutboxItem,
 } from "./slices/outboxSlice";
-import type { PersistedStore } from "./store";
+import type { AppStore, PersistedStore } from "./store";
 
-/** Android's AsyncStorage cannot read back a value of about 2 MB. */
-const MAX_OUTBOX_BYTES = 1_500_000;
+// Android's AsyncStorage cannot read back a value of about 2 MB. New items are refused first,
+// which leaves room to edit the queued ones.
+const MAX_BYTES_FOR_NEW_ITEMS = 1_500_000;
+const MAX_BYTES_FOR_LONGER_EDITS = 1_800_000;
 
-/** Resolves once `item` is in the phone's storage. If it rejects, the outbox is unchanged. */
-export async function enqueueOutboxItem(
-  { store, flushOutbox }: PersistedStore,
+const lastWriteByStore = new WeakMap<AppStore, Promise<void>>();
+
+function assertCapacity(
+  items: OutboxItem[],
   item: OutboxItem,
-): Promise<void> {
-  const replacedItem = selectOutboxItem(store.getState(), item.id);
-  const queuedByteCount = countJsonBytes(selectOutboxItems(store.getState()));
-  if (!replacedItem && queuedByteCount >= MAX_OUTBOX_BYTES) {
+  replacedItem: OutboxItem | undefined,
+): void {
+  const queuedByteCount = countJsonBytes(items);
+  const maxByteCount = replacedItem ? MAX_BYTES_FOR_LONGER_EDITS : MAX_BYTES_FOR_NEW_ITEMS;
+  const isGrowing = !replacedItem || countJsonBytes(item) > countJsonBytes(replacedItem);
+  if (isGrowing && queuedByteCount >= maxByteCount) {
     throw new RefusalError(
       "outbox-full",
-      `queuedByteCount ${queuedByteCount} has reached MAX_OUTBOX_BYTES ${MAX_OUTBOX_BYTES}`,
+      `queuedByteCount ${queuedByteCount} has reached maxByteCount ${maxByteCount}`,
     );
   }
+}
+
+async function writeItem({ store, flushOutbox }: PersistedStore, item: OutboxItem): Promise<void> {
+  const replacedItem = selectOutboxItem(store.getState(), item.id);
+  assertCapacity(selectOutboxItems(store.getState()), item, replacedItem);
 
   store.dispatch(beginOutboxWrite());
   store.dispatch(upsertOutboxItem(item));
@@ -39,4 +51,13 @@ export async function enqueueOutboxItem(
   } finally {
     store.dispatch(endOutboxWrite());
   }
+}
+
+/** Resolves once `item` is in the phone's storage. If it rejects, the outbox is unchanged. */
+export function enqueueOutboxItem(persistedStore: PersistedStore, item: OutboxItem): Promise<void> {
+  // Writes run in sequence, so that a rollback restores only an item that was written.
+  const lastWrite = lastWriteByStore.get(persistedStore.store) ?? Promise.resolve();
+  const write = lastWrite.then(() => writeItem(persistedStore, item));
+  lastWriteByStore.set(persistedStore.store, write.catch(noop));
+  return write;
 }

@@ -26,6 +26,8 @@ export interface PersistedStore {
   persistor: Persistor;
   /** Like `persistor.flush`, but rejects if the outbox could not be written. */
   flushOutbox: () => Promise<void>;
+  /** Finishes pending writes, and makes no more. */
+  closeStorage: () => Promise<void>;
 }
 
 function startPersistor(store: Store): Promise<Persistor> {
@@ -41,6 +43,7 @@ export async function openPersistedStore(
 ): Promise<PersistedStore> {
   const ownerKey = userId ?? "visitor";
   let outboxWriteErrorCount = 0;
+  let isClosed = false;
 
   const [settings, drafts, outbox, offlineCache] = await Promise.all([
     createPersistedReducer(settingsReducer, { storage, key: "settings" }),
@@ -70,12 +73,21 @@ export async function openPersistedStore(
   async function flushOutbox(): Promise<void> {
     const previousErrorCount = outboxWriteErrorCount;
     await persistor.flush();
-    if (outboxWriteErrorCount > previousErrorCount) {
-      throw new RefusalError("storage-write-failed", "storage.setItem failed for the outbox");
+    if (isClosed || outboxWriteErrorCount > previousErrorCount) {
+      throw new RefusalError(
+        "storage-write-failed",
+        `The outbox was not written; isClosed is ${isClosed}`,
+      );
     }
   }
 
-  return { store, persistor, flushOutbox };
+  async function closeStorage(): Promise<void> {
+    isClosed = true;
+    persistor.pause();
+    await persistor.flush();
+  }
+
+  return { store, persistor, flushOutbox, closeStorage };
 }
 
 export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();

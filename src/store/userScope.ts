@@ -11,8 +11,7 @@ export interface UserScope extends PersistedStore {
   queryClient: QueryClient;
   /** Empties the offline cache. Drafts and the outbox stay for the user's next sign-in. */
   clearOfflineCache: () => void;
-  /** Finishes pending writes, and makes no more. */
-  closeStorage: () => Promise<void>;
+
   /** Deletes everything that the scope has stored on the phone. */
   eraseStorage: () => Promise<void>;
 }
@@ -33,8 +32,7 @@ export async function openUserScope(
 
   async function closeStorage(): Promise<void> {
     disconnectOfflineCache();
-    persistor.pause();
-    await persistor.flush();
+    await persistedStore.closeStorage();
   }
 
   async function eraseStorage(): Promise<void> {

@@ -19,14 +19,14 @@ export function updateEntryList(
 ): void {
   const queryKey = QUERY_KEYS.entryList(filter);
   const state = queryClient.getQueryState<PagedData<Entry>>(queryKey);
-  if (state?.data) {
-    // A local change does not make the rest of the list any fresher.
-    const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
-    queryClient.setQueryData(
-      queryKey,
-      { ...state.data, pages: updatePages(state.data.pages, filter) },
-      { updatedAt },
-    );
+  if (!state?.data) {
+    return;
+  }
+  // A local change does not make the rest of the list any fresher, so its staleness is kept.
+  const data = { ...state.data, pages: updatePages(state.data.pages, filter) };
+  queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+  if (state.isInvalidated) {
+    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
   }
 }
 

@@ -15,6 +15,7 @@ import type { Entry } from "@bandi/domain";
 import { updateEntryList } from "./entryCache";
 import { useEntries } from "./useEntries";
 import { useServices } from "../app/useServices";
+import { useUserId } from "../app/useUserScope";
 import { useContentFilter, useFilteredQuery } from "../safety/useContentFilter";
 
 interface Feed {
@@ -46,6 +47,7 @@ function useLivePage(filter: FeedFilter): EntryPage | undefined {
 /** `hashtags` must be memoized. Null is the feed of all shared entries. */
 export function useFeed(hashtags: string[] | null, isAtTop: boolean): Feed {
   const queryClient = useQueryClient();
+  const userId = useUserId();
   const filter = useMemo<FeedFilter>(() => ({ scope: "feed", hashtags }), [hashtags]);
   const livePage = useLivePage(filter);
   const query = useEntries(filter);
@@ -65,10 +67,10 @@ export function useFeed(hashtags: string[] | null, isAtTop: boolean): Feed {
   useEffect(() => {
     if (livePage && isAtTop) {
       updateEntryList(queryClient, filter, (cachedPages) =>
-        insertNewEntries(cachedPages, livePage),
+        insertNewEntries(cachedPages, livePage, userId),
       );
     }
-  }, [queryClient, filter, livePage, isFetching, isAtTop]);
+  }, [queryClient, filter, livePage, userId, isFetching, isAtTop]);
 
   return {
     query: useFilteredQuery(query),

@@ -36,18 +36,22 @@ export class AuthService {
    * for that, `listener` first gets the user who was last signed in.
    */
   subscribeToUserId(listener: (userId: string | null) => void): Unsubscribe {
-    let hasAuthState = false;
+    let isStoredIdNeeded = true;
     this.storage.getItem(LAST_USER_ID_KEY).then((lastUserId) => {
-      if (lastUserId && !hasAuthState) {
+      if (lastUserId && isStoredIdNeeded) {
         listener(lastUserId);
       }
     }, noop);
 
-    return onAuthStateChanged(this.auth, (user) => {
-      hasAuthState = true;
+    const unsubscribe = onAuthStateChanged(this.auth, (user) => {
+      isStoredIdNeeded = false;
       this.storage.setItem(LAST_USER_ID_KEY, user?.uid ?? "").catch(noop);
       listener(user?.uid ?? null);
     });
+    return () => {
+      isStoredIdNeeded = false;
+      unsubscribe();
+    };
   }
 
   async signInWithEmail({ email, password }: EmailCredentials): Promise<void> {

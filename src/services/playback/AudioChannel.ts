@@ -19,6 +19,8 @@ export class AudioChannel {
   private playerStatus: VideoPlayerStatus = "idle";
   private isPlaying = false;
   private currentTrack: Track | null = null;
+  /** False while the player still holds an earlier track, whose errors no longer matter. */
+  private hasCurrentSource = false;
   private loadTimerId: ReturnType<typeof setTimeout> | undefined;
   private statusListener: ((status: PlaybackStatus) => void) | undefined;
 
@@ -34,7 +36,7 @@ export class AudioChannel {
       }),
       this.player.addListener("statusChange", ({ status }) => {
         this.playerStatus = status;
-        this.setPhase(status === "error" && this.currentTrack ? "error" : this.phase);
+        this.setPhase(status === "error" && this.hasCurrentSource ? "error" : this.phase);
       }),
       this.player.addListener("playToEnd", () => {
         if (this.phase === "loaded" && !this.player.loop) {
@@ -48,12 +50,13 @@ export class AudioChannel {
   /** Resolves with false if the load failed, or if another track has replaced it meanwhile. */
   async loadTrack(track: Track): Promise<boolean> {
     this.currentTrack = track;
+    this.hasCurrentSource = false;
     this.setPhase("loading");
     this.player.pause();
     try {
       const uri = await track.resolveUrl();
       if (this.currentTrack === track) {
-        this.playerStatus = "idle";
+        this.hasCurrentSource = true;
         this.player.loop = track.isLooping;
         await this.player.replaceAsync({ uri, metadata: track.metadata });
       }
@@ -66,6 +69,7 @@ export class AudioChannel {
   unloadTrack(): void {
     if (this.currentTrack) {
       this.currentTrack = null;
+      this.hasCurrentSource = false;
       this.setPhase("empty");
       this.player.pause();
       void this.player.replaceAsync(null);

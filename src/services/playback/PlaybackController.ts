@@ -15,6 +15,9 @@ import { AudioChannel } from "./AudioChannel";
 
 const TIME_UPDATE_INTERVAL_SEC = 0.5;
 
+/** iOS reports a short pause at each loop, which must not count as the user resuming playback. */
+const MAX_LOOP_GAP_MS = 2000;
+
 export type CompletedSession = Pick<Session, "id" | "meditationId" | "startedAt" | "listenedSec">;
 
 interface PlaybackDelegate {
@@ -35,6 +38,7 @@ export class PlaybackController {
   private sessionTracker: SessionTracker | null = null;
   private lockScreenTitle = "";
   private backgroundVolume = 1;
+  private pausedAt = 0;
 
   constructor(
     players: AudioPlayers,
@@ -101,9 +105,7 @@ export class PlaybackController {
   }
 
   resumePlayback(): void {
-    if (getFadeGain(this.state.sleepTimer, Date.now()) === 0) {
-      this.updateState({ sleepTimer: null });
-    }
+    this.clearExpiredSleepTimer();
     this.applyVolumes();
     this.main.setPlaying(true);
   }
@@ -161,7 +163,13 @@ export class PlaybackController {
     if (!meditation || status === previousStatus) {
       return;
     }
+    if (status === "paused") {
+      this.pausedAt = Date.now();
+    }
     if (status === "playing") {
+      if (previousStatus === "paused" && Date.now() - this.pausedAt > MAX_LOOP_GAP_MS) {
+        this.clearExpiredSleepTimer();
+      }
       const { currentTime: positionSec, playbackRate } = this.main.player;
       this.sessionTracker?.resumeFrom({ positionSec, playbackRate, timestamp: Date.now() });
       this.applyVolumes();
@@ -175,6 +183,14 @@ export class PlaybackController {
   }
 
   private handleTimeUpdate(positionSec: number): void {
+    // The lock screen can seek during a pause.
+    if (
+      this.state.meditation &&
+      this.state.status === "paused" &&
+      positionSec !== this.state.positionSec
+    ) {
+      this.updateState({ positionSec });
+    }
     if (this.state.status !== "playing") {
       return;
     }
@@ -206,6 +222,12 @@ export class PlaybackController {
         startedAt,
         listenedSec: Math.ceil(listenedSec),
       });
+    }
+  }
+
+  private clearExpiredSleepTimer(): void {
+    if (getFadeGain(this.state.sleepTimer, Date.now()) === 0) {
+      this.updateState({ sleepTimer: null });
     }
   }
 

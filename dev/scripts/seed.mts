@@ -1,0 +1,3 @@
+import { seedDatabase } from "../seed/seedDatabase";
+
+await seedDatabase();
