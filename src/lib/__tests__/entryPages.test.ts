@@ -99,7 +99,7 @@ describe("insertNewEntries", () => {
   it("puts 19 arrivals above the loaded entries", () => {
     const arrivals = buildEntries(200, 19);
 
-    const pages = insertNewEntries([firstPage], queryPage([...arrivals, ...entries]));
+    const pages = insertNewEntries([firstPage], queryPage([...arrivals, ...entries]), "mina");
 
     expect(getItems(pages)).toEqual([...arrivals, ...firstPage.items]);
   });
@@ -107,6 +107,16 @@ describe("insertNewEntries", () => {
   it("restarts from the live page when more than a page has arrived", () => {
     const livePage = queryPage([...buildEntries(200, 25), ...entries]);
 
-    expect(insertNewEntries([firstPage], livePage)).toEqual([livePage]);
+    expect(insertNewEntries([firstPage], livePage, "mina")).toEqual([livePage]);
+  });
+
+  it("restarts from a live page whose only loaded entry is the user's own", () => {
+    const ownEntry = buildEntry({ authorId: "mina", createdAt: 150 });
+    const arrivals = [...buildEntries(200, 19), ownEntry, ...buildEntries(140, 10)];
+    const livePage = queryPage([...arrivals, ...entries]);
+
+    const pages = insertNewEntries(upsertEntry([firstPage], ownEntry), livePage, "mina");
+
+    expect(pages).toEqual([livePage]);
   });
 });

@@ -21,6 +21,7 @@ const INTERESTS = ["a", "b"];
 /** The few timestamps make ties common. */
 const post = fc.record({
   id: fc.noBias(fc.integer({ min: 0, max: 2 ** 48 })).map((number) => number.toString(36)),
+  authorId: fc.constant("other"),
   createdAt: fc.integer({ min: 0, max: 5 }),
   hashtags: fc.subarray([...INTERESTS, "other"]),
 });
@@ -100,8 +101,14 @@ it("lists the server's entries when local changes and page loads alternate", () 
 });
 
 describe("a live feed", () => {
+  const ownPost = fc.noShrink(post).map((entry) => ({ ...entry, authorId: "mina" }));
   const steps = fc.array(
-    fc.record({ change: serverChange, isAtTop: fc.boolean(), isLoadingPage: fc.boolean() }),
+    fc.record({
+      ownPosts: fc.array(ownPost, { maxLength: 8 }),
+      change: serverChange,
+      isAtTop: fc.boolean(),
+      isLoadingPage: fc.boolean(),
+    }),
     { minLength: 1, maxLength: 5 },
   );
 
@@ -109,13 +116,15 @@ describe("a live feed", () => {
   function runSteps(initialEntries, stepList) {
     let entries = initialEntries;
     let pages = [queryPage(entries)];
-    for (const { change, isAtTop, isLoadingPage } of stepList) {
+    for (const { ownPosts, change, isAtTop, isLoadingPage } of stepList) {
+      entries = addNewPosts(entries, ownPosts);
+      pages = intersectionBy(entries, ownPosts, "id").reduce(upsertEntry, pages);
       entries = applyServerChange(entries, change);
       pages = isLoadingPage ? loadNextPage(pages, entries) : pages;
       pages = reconcileWithLivePage(pages, queryPage(entries));
-      pages = isAtTop ? insertNewEntries(pages, queryPage(entries)) : pages;
+      pages = isAtTop ? insertNewEntries(pages, queryPage(entries), "mina") : pages;
     }
-    pages = loadRemainingPages(insertNewEntries(pages, queryPage(entries)), entries);
+    pages = loadRemainingPages(insertNewEntries(pages, queryPage(entries), "mina"), entries);
     return { serverEntries: entries, listedEntries: getItems(pages) };
   }
 

@@ -69,6 +69,16 @@ it("keeps today's feed after the statistics were opened on each of 60 days", () 
   expect(selectNames([...statisticsQueries, feedQuery])).toContain("feed");
 });
 
+it("keeps the private diary after a year of the calendar was paged through", () => {
+  const monthQueries = times(12, (month) => [
+    buildQuery(`entries${month}`, "records", buildText(20), 1000 + month),
+    buildQuery(`sessions${month}`, "records", buildText(2), 1000 + month),
+  ]);
+  const diaryQuery = buildQuery("diary", "records", buildPages(1, 15), 0);
+
+  expect(selectNames([diaryQuery, ...monthQueries.flat()])).toContain("diary");
+});
+
 it.each([
   { pageKilobyteCount: 1, expectedPageCount: 3 },
   { pageKilobyteCount: 400, expectedPageCount: 1 },

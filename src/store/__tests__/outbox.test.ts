@@ -80,6 +80,16 @@ describe("enqueueOutboxItem", () => {
 
     await expect(enqueueOutboxItem(scope, firstItem)).rejects.toMatchObject(WRITE_FAILURE);
   });
+
+  it("resolves when the storage closes during a write that succeeds", async () => {
+    const writeStart = new Promise((resolve) => scope.store.subscribe(resolve));
+    const enqueuePromise = enqueueOutboxItem(scope, firstItem);
+    await writeStart;
+
+    await Promise.all([enqueuePromise, scope.closeStorage()]);
+
+    expect(await readStoredItems()).toEqual([firstItem]);
+  });
 });
 
 describe("when the outbox cannot be written", () => {
@@ -126,7 +136,7 @@ describe("when the outbox cannot be written", () => {
 });
 
 describe("the size limit", () => {
-  it("accepts an entry with 1.48 MB queued", async () => {
+  it("accepts an entry with just under 1.5 MB queued", async () => {
     await fillOutbox(159, LONGEST_BODY);
 
     await enqueueOutboxItem(scope, firstItem);
@@ -166,8 +176,8 @@ describe("the size limit", () => {
   });
 
   it("stays readable when edits lengthen the entries of a full outbox", async () => {
-    const shortItems = await fillOutbox(45, "Short.");
-    await fillOutbox(160, LONGEST_BODY);
+    const shortItems = await fillOutbox(25, "Short.");
+    await fillOutbox(190, LONGEST_BODY);
     const body = "🌙".repeat(3000);
 
     const enqueuePromise = enqueueItems(

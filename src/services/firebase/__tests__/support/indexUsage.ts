@@ -20,10 +20,10 @@ function removeImpliedNameField(fields) {
 
 /** The composite indexes that the queries of the calling test file have needed so far. */
 export async function fetchRequiredIndexes() {
-  const { FIRESTORE_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
-  const project = `projects/${GCLOUD_PROJECT}`;
+  const host = process.env.FIRESTORE_EMULATOR_HOST;
+  const project = `projects/${process.env.GCLOUD_PROJECT}`;
   const response = await fetch(
-    `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
+    `http://${host}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
   );
   if (!response.ok) {
     throw new Error(`indexUsage of ${project} responded with status ${response.status}`);
