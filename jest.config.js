@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   "@reduxjs/toolkit",
   "@shopify/flash-list",
   "@?firebase/",
+  "color",
   "gifted-charts-core",
   "immer",
   "jose",
@@ -25,6 +26,12 @@ const nodeConfig = {
   ...sharedConfig,
   testEnvironment: "node",
   transformIgnorePatterns: ["/node_modules/(?!jose|uuid)"],
+};
+
+const emulatorConfig = {
+  ...nodeConfig,
+  setupFiles: ["<rootDir>/functions/__tests__/support/setUpEnvironment.ts"],
+  setupFilesAfterEnv: ["<rootDir>/src/services/firebase/__tests__/support/setUpIndexCheck.ts"],
 };
 
 const nativeConfig = {
@@ -53,22 +60,16 @@ module.exports = {
       ...nativeConfig,
       displayName: "android",
       preset: "jest-expo/android",
-      testMatch: [
-        "<rootDir>/src/services/device/**/*.test.ts",
-        "<rootDir>/src/app/__tests__/lifecycle.test.ts",
-      ],
+      testMatch: ["<rootDir>/src/services/device/**/*.test.ts"],
     },
     {
-      ...nodeConfig,
+      ...emulatorConfig,
       displayName: "server",
-      setupFiles: ["<rootDir>/functions/__tests__/support/setUpEnvironment.ts"],
       testMatch: ["<rootDir>/{functions,dev/seed}/**/*.test.ts"],
     },
     {
-      ...nodeConfig,
+      ...emulatorConfig,
       displayName: "client",
-      setupFiles: ["<rootDir>/functions/__tests__/support/setUpEnvironment.ts"],
-      setupFilesAfterEnv: ["<rootDir>/src/services/firebase/__tests__/support/setUpIndexCheck.ts"],
       testMatch: ["<rootDir>/src/services/firebase/**/*.test.ts"],
     },
   ],
