@@ -36,3 +36,12 @@ jest.mock("expo-crypto", () => {
         .digest(options?.encoding ?? "hex"),
   };
 });
+
+// react-native-drawer-layout imports the deprecated InteractionManager.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
+  const warnOnce = jest.requireActual("react-native/Libraries/Utilities/warnOnce").default;
+  return {
+    __esModule: true,
+    default: (key, message) => key === "interaction-manager-deprecated" || warnOnce(key, message),
+  };
+});
