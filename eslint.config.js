@@ -77,6 +77,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright requires an empty pattern for a fixture without dependencies.
+  {
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   // A log line could carry diary text.
   { files: ["src/**", "domain/**", "functions/src/**"], rules: { "no-console": "error" } },
   createImportRestriction(["index.ts"], []),

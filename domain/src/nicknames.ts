@@ -18,7 +18,8 @@ function removeEmojiSelectors(nickname: string): string {
 
 /** The id of the reservation of a valid `nickname`. Encoded, because an id cannot contain `/`. */
 export function getNicknameId(nickname: string): string {
-  return `nickname_${encodeURIComponent(foldText(removeEmojiSelectors(nickname)))}`;
+  const key = foldText(removeEmojiSelectors(nickname));
+  return `nickname_${key.replace(/[%/]/g, encodeURIComponent)}`;
 }
 
 export const nicknameSchema = z

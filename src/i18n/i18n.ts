@@ -4,11 +4,6 @@ import "intl-pluralrules";
 import { getLocales, type Locale } from "expo-localization";
 import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
-import {
-  en as timePickerEn,
-  ko as timePickerKo,
-  registerTranslation,
-} from "react-native-paper-dates";
 
 import { type Language, LANGUAGES } from "@/constants/settingsOptions";
 
@@ -30,8 +25,6 @@ export function selectLanguage(locales: Locale[]): Language {
 }
 
 export function initializeI18n(): void {
-  registerTranslation("en", timePickerEn);
-  registerTranslation("ko", timePickerKo);
   void registerPlugin(initReactI18next).init({
     resources: { en: { translation: en }, ko: { translation: ko } },
     lng: selectLanguage(getLocales()),

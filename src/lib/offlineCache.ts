@@ -6,8 +6,8 @@ import { countJsonBytes } from "./byteCount";
 const MAX_CACHE_BYTES = 1_000_000;
 export const MAX_CACHED_PAGE_COUNT = 3;
 
-/** Keeps date ranges and hashtags that were viewed long ago from accumulating. */
-const MAX_QUERY_COUNT_PER_PRIORITY = 12;
+const MIN_RETAINED_QUERY_COUNT = 12;
+const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 /** In order of precedence. Essential queries are never evicted, and feeds are evicted first. */
 const OFFLINE_PRIORITIES = ["essential", "records", "feed"] as const;
@@ -49,14 +49,21 @@ function createSnapshot(query: CachedQuery, pageCount: number): CachedQuery {
   };
 }
 
+/** Keeps date ranges and hashtags that were viewed long ago from accumulating. */
+function omitExpiredQueries(newestFirst: CachedQuery[]): CachedQuery[] {
+  const expiryTime = (newestFirst[0]?.state.dataUpdatedAt ?? 0) - RETENTION_MS;
+  return newestFirst.filter(
+    (query, index) => index < MIN_RETAINED_QUERY_COUNT || query.state.dataUpdatedAt > expiryTime,
+  );
+}
+
 /** Selects by priority, then by recency, until `MAX_CACHE_BYTES` is used. */
 export function selectQueriesToStore(queries: CachedQuery[]): CachedQuery[] {
   const newestFirst = sortBy(queries, (query) => -query.state.dataUpdatedAt);
-  const candidates = OFFLINE_PRIORITIES.flatMap((priority) =>
-    newestFirst
-      .filter((query) => query.meta?.offlinePriority === priority)
-      .slice(0, priority === "essential" ? Infinity : MAX_QUERY_COUNT_PER_PRIORITY),
-  );
+  const candidates = OFFLINE_PRIORITIES.flatMap((priority) => {
+    const priorityQueries = newestFirst.filter((query) => query.meta?.offlinePriority === priority);
+    return priority === "essential" ? priorityQueries : omitExpiredQueries(priorityQueries);
+  });
 
   const selectedQueries: CachedQuery[] = [];
   let freeByteCount = MAX_CACHE_BYTES;

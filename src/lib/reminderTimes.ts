@@ -12,3 +12,9 @@ export function parseReminderTime(reminderTime: string): TimeOfDay {
 export function serializeReminderTime({ hour, minute }: TimeOfDay): string {
   return [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
 }
+
+/** `reminderTime` on an arbitrary date, for formatting. */
+export function getReminderTimestamp(reminderTime: string): number {
+  const { hour, minute } = parseReminderTime(reminderTime);
+  return new Date(2000, 0, 1, hour, minute).getTime();
+}

@@ -71,13 +71,13 @@ export async function openPersistedStore(
   const persistor = await startPersistor(store);
 
   async function flushOutbox(): Promise<void> {
+    if (isClosed) {
+      throw new RefusalError("storage-write-failed", "flushOutbox was called after closeStorage");
+    }
     const previousErrorCount = outboxWriteErrorCount;
     await persistor.flush();
-    if (isClosed || outboxWriteErrorCount > previousErrorCount) {
-      throw new RefusalError(
-        "storage-write-failed",
-        `The outbox was not written; isClosed is ${isClosed}`,
-      );
+    if (outboxWriteErrorCount > previousErrorCount) {
+      throw new RefusalError("storage-write-failed", "storage.setItem failed for the outbox");
     }
   }
 

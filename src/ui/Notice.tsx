@@ -29,7 +29,7 @@ export default function Notice({
         <Text variant="bodySmall" color={color}>
           {message}
         </Text>
-        {children}
+        {children && <View style={styles.action}>{children}</View>}
       </View>
     </Card>
   );
@@ -37,4 +37,5 @@ export default function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: 8, padding: 12, borderRadius: 14 },
+  action: { marginBottom: -12 },
 });

@@ -33,4 +33,6 @@ export default function Slider({ label, valueText, ...sliderProps }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({ slider: { flexGrow: 1, height: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  slider: { flexGrow: 1, flexShrink: 1, height: MIN_TOUCH_SIZE },
+});

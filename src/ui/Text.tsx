@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import type { TextProps } from "react-native";
+import { type MD3TypescaleKey, Text as PaperText } from "react-native-paper";
 
-import { type AppTheme, type ColorRole, useAppTheme } from "./theme/theme";
+import { type ColorRole, useAppTheme } from "./theme/theme";
 
 interface Props extends TextProps {
-  variant?: `${keyof AppTheme["fonts"]}`;
+  variant?: keyof typeof MD3TypescaleKey;
   color?: ColorRole;
 }
 
@@ -12,8 +13,19 @@ export default function Text({
   variant = "bodyMedium",
   color = "onSurface",
   style,
+  children,
   ...textProps
 }: Props): ReactNode {
-  const { fonts, colors } = useAppTheme();
-  return <NativeText style={[fonts[variant], { color: colors[color] }, style]} {...textProps} />;
+  const { colors } = useAppTheme();
+
+  return (
+    <PaperText
+      variant={variant}
+      lineBreakStrategyIOS="hangul-word"
+      style={[{ color: colors[color] }, style]}
+      {...textProps}
+    >
+      {children}
+    </PaperText>
+  );
 }

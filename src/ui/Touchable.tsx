@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -14,10 +15,12 @@ interface Props extends PressableProps {
 }
 
 /** The base of every control: the minimum touch size, and the pressed and disabled states. */
-export default function Touchable({ style, ...pressableProps }: Props): ReactNode {
+export default function Touchable({ role = "button", style, ...pressableProps }: Props): ReactNode {
+  // React Native has no iOS trait for a tab, so VoiceOver would read one as plain text.
+  const platformRole = role === "tab" && Platform.OS === "ios" ? "button" : role;
   return (
     <Pressable
-      role="button"
+      role={platformRole}
       style={({ pressed }) => [
         styles.target,
         style,

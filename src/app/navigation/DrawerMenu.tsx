@@ -1,3 +1,4 @@
+import { useDrawerStatus } from "@react-navigation/drawer";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,6 +22,7 @@ export default function DrawerMenu({ onClose }: { onClose: () => void }): ReactN
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const drawerStatus = useDrawerStatus();
   const { nickname, role, wattBalance } = useCurrentUser();
   const { data: reportGroups } = useReportQueue();
 
@@ -51,6 +53,7 @@ export default function DrawerMenu({ onClose }: { onClose: () => void }): ReactN
 
   return (
     <ScrollView
+      aria-hidden={drawerStatus === "closed"}
       contentContainerStyle={[
         styles.menu,
         { paddingTop: insets.top, paddingBottom: insets.bottom },

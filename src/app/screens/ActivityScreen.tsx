@@ -6,6 +6,7 @@ import WriteEmptyState from "@/components/entries/WriteEmptyState";
 import { useActivity } from "@/hooks/comments/useActivity";
 import PagedList from "@/ui/list/PagedList";
 import Screen from "@/ui/screen/Screen";
+import Text from "@/ui/Text";
 
 export default function ActivityScreen(): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,11 @@ export default function ActivityScreen(): ReactNode {
     <Screen title={t("activity.title")}>
       <PagedList
         query={query}
+        header={
+          Boolean(query.items?.length) && (
+            <Text color="onSurfaceVariant">{t("activity.description")}</Text>
+          )
+        }
         skeletonShape="row"
         renderItem={({ item }) => (
           <ActivityCard comment={item} isUnread={item.createdAt > previousReadAt} />

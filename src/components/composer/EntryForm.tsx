@@ -7,6 +7,7 @@ import { Keyboard } from "react-native";
 import { useToday } from "@/hooks/app/useClock";
 import { type EntryFormOptions, useEntryForm } from "@/hooks/entries/useEntryForm";
 import { useDateFormatter } from "@/i18n/useDateFormatter";
+import { containsCrisisPhrase } from "@/lib/crisisPhrases";
 import Button from "@/ui/Button";
 import ListGroup from "@/ui/ListGroup";
 import Notice from "@/ui/Notice";
@@ -15,19 +16,34 @@ import ScrollContent from "@/ui/screen/ScrollContent";
 import SwitchRow from "@/ui/SwitchRow";
 
 import BodyField from "./BodyField";
-import ComposerHelp from "./ComposerHelp";
 import EmotionField from "./EmotionField";
+import RestoredDraftNotice from "./RestoredDraftNotice";
+import CrisisHelpCard from "../safety/CrisisHelpCard";
+import CrisisHelpLink from "../safety/CrisisHelpLink";
 
 export default function EntryForm(options: EntryFormOptions): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormatter();
   const today = useToday();
-  const { form, saveEntry, isSaving, hasEntryChanged } = useEntryForm(options);
+  const { form, saveEntry, isSaving, hasEntryChanged, isDraftRestored, discardDraft } =
+    useEntryForm(options);
   const [isLocked, earlierDate] = useWatch({
     control: form.control,
     name: ["isLocked", "earlierDate"],
   });
+
+  // The check runs on the phone. Its result is never stored or sent.
+  const hasCrisisPhrase = useWatch({
+    control: form.control,
+    name: "body",
+    compute: containsCrisisPhrase,
+  });
+
+  function handleDiscard(): void {
+    discardDraft();
+    navigation.goBack();
+  }
 
   function handleSave(): void {
     Keyboard.dismiss();
@@ -48,7 +64,9 @@ export default function EntryForm(options: EntryFormOptions): ReactNode {
           />
         }
       >
+        {hasCrisisPhrase && <CrisisHelpCard />}
         <ScrollContent>
+          {isDraftRestored && <RestoredDraftNotice onDiscard={handleDiscard} />}
           {hasEntryChanged && <Notice message={t("composer.entryChanged")} />}
           <EmotionField canChangeDate={options.entry === null} />
           <BodyField isEditable={!isSaving} />
@@ -64,7 +82,7 @@ export default function EntryForm(options: EntryFormOptions): ReactNode {
               onChange={(value) => form.setValue("isLocked", value)}
             />
           </ListGroup>
-          <ComposerHelp />
+          {!hasCrisisPhrase && <CrisisHelpLink />}
         </ScrollContent>
       </Screen>
     </FormProvider>

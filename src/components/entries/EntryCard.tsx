@@ -51,7 +51,12 @@ export default memo(function EntryCard({ entry, hasReactions = true }: Props): R
           entry={entry}
           trailing={<MenuButton label={t("entry.options")} menu={<EntryMenu entry={entry} />} />}
         />
-        <Text role="link" numberOfLines={PREVIEW_LINE_COUNT} onPress={openEntry}>
+        <Text
+          role="link"
+          suppressHighlighting
+          numberOfLines={PREVIEW_LINE_COUNT}
+          onPress={openEntry}
+        >
           {entry.body}
         </Text>
         <EntryHashtags hashtags={entry.hashtags} />

@@ -4,8 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 
+import Icon from "@/ui/Icon";
 import { MAX_BAR_FONT_SCALE, SCREEN_MARGIN } from "@/ui/theme/metrics";
 import { useAppTheme } from "@/ui/theme/theme";
+
+function renderIcon(): ReactNode {
+  return <Icon name="pencil" color="onPrimary" />;
+}
 
 export default function WriteButton(): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +19,7 @@ export default function WriteButton(): ReactNode {
 
   return (
     <FAB
-      icon="pencil"
+      icon={renderIcon}
       label={t("feed.write")}
       labelMaxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       color={colors.onPrimary}

@@ -42,7 +42,7 @@ export default function EmotionCountRow({ emotion, count, percentage }: EmotionC
 
 const styles = StyleSheet.create({
   name: { minWidth: 76 },
-  bar: { flexGrow: 1, minWidth: "45%" },
+  bar: { flexGrow: 1, flexBasis: "35%" },
   count: { minWidth: 16, textAlign: "right" },
   percentage: { minWidth: 46, textAlign: "right" },
 });

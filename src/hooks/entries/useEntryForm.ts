@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
+import { onlineManager, useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -34,6 +34,8 @@ interface EntryForm {
   isSaving: boolean;
   /** True where the entry was edited or locked after this draft began. */
   hasEntryChanged: boolean;
+  isDraftRestored: boolean;
+  discardDraft: () => void;
 }
 
 export function useEntryForm({ draftKey, entry, preset }: EntryFormOptions): EntryForm {
@@ -42,10 +44,8 @@ export function useEntryForm({ draftKey, entry, preset }: EntryFormOptions): Ent
   const showToast = useShowToast();
   const showError = useErrorToast();
   const { createEntry, updateEntry } = useEntryActions();
-  const [initialDraft] = useState(() => ({
-    ...(store.getState().drafts.entries[draftKey] ?? createDraft(entry)),
-    ...preset,
-  }));
+  const [storedDraft] = useState(store.getState().drafts.entries[draftKey]);
+  const [initialDraft] = useState({ ...(storedDraft ?? createDraft(entry)), ...preset });
   const form = useForm({ defaultValues: initialDraft, resolver: zodResolver(entryDraftSchema) });
 
   const { mutate, isPending, isSuccess } = useMutation({
@@ -59,7 +59,8 @@ export function useEntryForm({ draftKey, entry, preset }: EntryFormOptions): Ent
       }
       store.dispatch(clearEntryDraft(draftKey));
     },
-    onSuccess: () => showToast(t("common.saved")),
+    onSuccess: () =>
+      showToast(onlineManager.isOnline() ? t("common.saved") : t("composer.savedOffline")),
     onError: (error) => showToast(t("composer.saveFailed", { cause: getErrorMessage(error, t) })),
   });
   const isSaving = isPending || isSuccess;
@@ -104,5 +105,7 @@ export function useEntryForm({ draftKey, entry, preset }: EntryFormOptions): Ent
     saveEntry,
     isSaving,
     hasEntryChanged: entry !== null && !isSaving && entry.revision > initialDraft.baseRevision,
+    isDraftRestored: storedDraft !== undefined,
+    discardDraft: () => store.dispatch(clearEntryDraft(draftKey)),
   };
 }

@@ -15,6 +15,7 @@ export const comments = {
 
 export const activity = {
   title: "Activity",
+  description: "Comments on your posts",
   unreadLabel: "Activity, new comments",
   new: "New",
   empty: "Comments on your posts will show here",

@@ -51,6 +51,9 @@ export const composer = {
   shared: "Unlocked",
   sharedDescription: "Every member can read this",
   share: "Share",
+  draftRestored: "This is the draft that you left unsaved.",
+  discardDraft: "Discard draft",
+  savedOffline: "Saved on this phone. It will sync when you're back online.",
   saveFailed: "Not saved, but your text is still here. {{cause}}",
   entryChanged:
     "This entry was changed or locked after you began editing. Your text is kept: check it and the lock before you save.",

@@ -14,6 +14,7 @@ export const comments = {
 
 export const activity = {
   title: "활동",
+  description: "내 글에 달린 댓글",
   unreadLabel: "활동, 새 댓글 있음",
   new: "새 댓글",
   empty: "내 글에 달린 댓글이 여기에 보여요",

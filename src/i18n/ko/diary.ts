@@ -48,6 +48,9 @@ export const composer = {
   shared: "공개",
   sharedDescription: "모든 회원이 읽을 수 있어요",
   share: "공유",
+  draftRestored: "저장하지 않고 남겨 둔 임시 글이에요.",
+  discardDraft: "임시 글 버리기",
+  savedOffline: "휴대폰에 저장했어요. 다시 연결되면 동기화돼요.",
   saveFailed: "저장하지 못했지만 글은 그대로 있어요. {{cause}}",
   entryChanged:
     "수정을 시작한 뒤에 이 글이 바뀌었거나 잠겼어요. 쓰던 내용은 그대로 있으니 저장하기 전에 내용과 잠금을 확인해 주세요.",

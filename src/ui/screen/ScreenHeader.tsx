@@ -44,6 +44,8 @@ export default function ScreenHeader({
             role="heading"
             variant={navigationButton === "menu" ? "headlineMedium" : "titleLarge"}
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.6}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

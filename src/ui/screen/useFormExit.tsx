@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import ConfirmDialog from "../overlay/ConfirmDialog";
+import DiscardDialog from "../overlay/DiscardDialog";
 import { useOverlay } from "../overlay/OverlayProvider";
 import { useShowToast } from "../toast/ToastProvider";
 
@@ -19,15 +19,7 @@ export function useFormExit({ isDirty, isSaved }: FormStatus): void {
   const showToast = useShowToast();
 
   usePreventRemove(isDirty && !isSaved, ({ data }) =>
-    showOverlay(
-      <ConfirmDialog
-        isDestructive
-        title={t("common.discardTitle")}
-        message={t("common.discardMessage")}
-        confirmLabel={t("common.discard")}
-        onConfirm={async () => navigation.dispatch(data.action)}
-      />,
-    ),
+    showOverlay(<DiscardDialog onDiscard={() => navigation.dispatch(data.action)} />),
   );
 
   useEffect(() => {

@@ -21,7 +21,7 @@ export default function EmptyState({ coverKey, title, description, children }: P
       <View style={styles.imageFrame}>
         <CoverImage coverKey={coverKey} style={styles.image} />
       </View>
-      <Text variant="titleLarge" style={layoutStyles.centeredText}>
+      <Text variant="titleLarge" style={[layoutStyles.centeredText, styles.title]}>
         {title}
       </Text>
       {description && (
@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   image: { width: 160, height: 180 },
+  title: { maxWidth: 240 },
 });
