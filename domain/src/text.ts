@@ -24,6 +24,13 @@ export function hasInvisibleCharacter(text: string): boolean {
   return INVISIBLE_CHARACTER.test(text);
 }
 
+/** Half of an emoji is not valid UTF-8, so Firestore would reject the whole text. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (match) =>
+    match.length === 2 ? match : "\uFFFD",
+  );
+}
+
 interface TextSchemaOptions {
   maxLength: number;
   emptyCode: ValidationCode;
@@ -38,6 +45,7 @@ export function createTextSchema({
   return z
     .string()
     .overwrite(normalizeText)
+    .overwrite(replaceLoneSurrogates)
     .regex(VISIBLE_CHARACTER, emptyCode)
     .refine((text) => countCharacters(text) <= maxLength, tooLongCode);
 }

@@ -54,6 +54,10 @@ describe.each([
     expect(schema.parse(` ${character.repeat(maxLength)} `)).toBe(character.repeat(maxLength));
   });
 
+  it("replaces a lone surrogate", () => {
+    expect(schema.parse("🌙 \uD83C")).toBe("🌙 \uFFFD");
+  });
+
   it("rejects one character more", () => {
     expect(() => schema.parse("a".repeat(maxLength + 1))).toThrow(`${codePrefix}-too-long`);
   });

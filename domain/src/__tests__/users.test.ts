@@ -79,3 +79,7 @@ describe("mutedTermsSchema", () => {
     expect(() => mutedTermsSchema.parse(terms)).toThrow(expectedCode);
   });
 });
+
+it("getNicknameId stays within Firestore's 1,500 bytes for the longest NFKC expansion", () => {
+  expect(Buffer.byteLength(getNicknameId("\uFDFA".repeat(16)))).toBeLessThanOrEqual(1500);
+});
