@@ -1,4 +1,6 @@
-import { parseReminderTime, serializeReminderTime } from "../reminderTimes";
+import { format } from "date-fns/format";
+
+import { getReminderTimestamp, parseReminderTime, serializeReminderTime } from "../reminderTimes";
 
 it.each([
   ["00:00", { hour: 0, minute: 0 }],
@@ -8,3 +10,10 @@ it.each([
   expect(parseReminderTime(reminderTime)).toEqual(timeOfDay);
   expect(serializeReminderTime(timeOfDay)).toBe(reminderTime);
 });
+
+it.each(["00:00", "02:30", "21:00"])(
+  "gives %s a timestamp with that local time",
+  (reminderTime) => {
+    expect(format(getReminderTimestamp(reminderTime), "HH:mm")).toBe(reminderTime);
+  },
+);
