@@ -7,7 +7,6 @@ import {
   createUser,
   hideEntry,
   PASSWORD,
-  updateDocument,
 } from "../../support/testData";
 
 const LONGEST_NICKNAME = "새벽세시에창문을여는사람입니다요";
@@ -102,7 +101,7 @@ export async function captureLongestContent(tour) {
     mutedTerms: ["#diet", "hospital"],
   });
   const author = await createUser({ nickname: LONGEST_NICKNAME });
-  const post = await createEntry(author, {
+  await createEntry(author, {
     body: LONGEST_BODY,
     hashtags: [...LONGEST_HASHTAGS.slice(1), ...user.interests],
   });
@@ -127,7 +126,7 @@ export async function captureLongestContent(tour) {
   await tour.pressButton(texts.safety.blockPerson);
   await tour.captureScreen("longest-block");
   await tour.pressButton(texts.safety.block);
-  await updateDocument("entries", post.id, { isLocked: true });
+
   await page.getByText(texts.entry.unavailable).waitFor();
   await tour.captureAndGoBack("post-unavailable");
 

@@ -23,7 +23,8 @@ export default function PostDetailScreen({
   const { t } = useTranslation();
   const { entry, isQueued, query } = useEntry(route.params.entryId);
   const listRef = useRef<FlashListRef<Comment>>(null);
-  const syncedEntry = isQueued ? null : entry;
+  const canComment = entry && !isQueued && isEntryPublic(entry);
+  const hasThread = entry && (canComment || entry.commentCount > 0);
 
   return (
     <Screen
@@ -31,14 +32,14 @@ export default function PostDetailScreen({
       footer={
         <>
           <CrisisHelpLink />
-          {syncedEntry && isEntryPublic(syncedEntry) && (
-            <CommentInput entryId={syncedEntry.id} onSent={() => listRef.current?.scrollToEnd()} />
+          {canComment && (
+            <CommentInput entryId={entry.id} onSent={() => listRef.current?.scrollToEnd()} />
           )}
         </>
       }
     >
-      {syncedEntry ? (
-        <CommentList ref={listRef} entry={syncedEntry} />
+      {hasThread ? (
+        <CommentList ref={listRef} entry={entry} />
       ) : (
         <ScrollContent>
           {entry && <EntryDetailCard entry={entry} />}

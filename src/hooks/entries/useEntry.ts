@@ -11,6 +11,7 @@ import { cacheEntry, evictEntry, findCachedEntry } from "./entryCache";
 import { useCurrentUser } from "../account/useCurrentUser";
 import { QUERY_KEYS } from "../app/queryKeys";
 import { useServices } from "../app/useServices";
+import { useBlocksQuery } from "../safety/useBlocks";
 
 interface EntryResult {
   /** Undefined while it is not known, and null where it is not available. */
@@ -23,6 +24,7 @@ interface EntryResult {
 export function useEntry(entryId: string | null): EntryResult {
   const { entries } = useServices();
   const { nickname } = useCurrentUser();
+  const { data: blocks } = useBlocksQuery();
   const queryClient = useQueryClient();
   const outboxItem = useAppSelector((state) => selectOutboxItem(state, entryId));
   const syncedEntryId = outboxItem ? null : entryId;
@@ -48,5 +50,14 @@ export function useEntry(entryId: string | null): EntryResult {
     [outboxItem, nickname],
   );
 
-  return { entry: syncedEntryId ? query.data : queuedEntry, isQueued: queuedEntry !== null, query };
+  const isAuthorBlocked = blocks?.some(
+    ({ blockedUserId }) => blockedUserId === query.data?.authorId,
+  );
+  const syncedEntry = isAuthorBlocked ? null : query.data;
+
+  return {
+    entry: syncedEntryId ? syncedEntry : queuedEntry,
+    isQueued: queuedEntry !== null,
+    query,
+  };
 }
