@@ -24,7 +24,12 @@ export default defineConfig({
     reuseExistingServer: true,
   },
   projects: [
-    { name: "e2e", testIgnore: "screens/**" },
+    {
+      name: "e2e",
+      testIgnore: "screens/**",
+      // A reused context keeps the compiled bundle, which is most of the cost of a launch.
+      use: { reuseContext: true, contextOptions: { reducedMotion: "reduce" } },
+    },
     { name: "screens", testDir: "e2e/screens" },
   ],
 });
