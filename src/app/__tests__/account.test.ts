@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { RefusalError } from "@/lib/errors";
 import { ACCENT_COLORS } from "@/ui/theme/colors";
@@ -13,6 +13,8 @@ import {
   runAction,
 } from "./support/appDriver";
 import { buildDiaryEntry, MEMBER } from "./support/fixtures";
+
+const MEMBER_WITH_REMINDER = { ...MEMBER, reminderTime: "21:00" };
 
 function getStoredText({ storage }) {
   return [...storage.values.values()].join();
@@ -160,10 +162,18 @@ describe("Settings", () => {
     expect(screen.getByText("Notifications are off for Bandi")).toBeOnTheScreen();
   });
 
+  it("reschedules the reminder at a changed hour", async () => {
+    const { reminderScheduler } = await openSettings({ user: MEMBER_WITH_REMINDER });
+    await pressControls("Reminder time");
+    await runAction(() => fireEvent.changeText(screen.getByDisplayValue("21"), "7"));
+
+    await pressControls("Save");
+
+    expect(reminderScheduler.scheduleReminder.mock.lastCall[0].hour).toBe(7);
+  });
+
   it("cancels a reminder that is turned off", async () => {
-    const { reminderScheduler } = await openSettings({
-      user: { ...MEMBER, reminderTime: "21:00" },
-    });
+    const { reminderScheduler } = await openSettings({ user: MEMBER_WITH_REMINDER });
 
     await pressControls("Daily reminder");
 

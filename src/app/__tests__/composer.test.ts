@@ -114,6 +114,16 @@ describe("a draft", () => {
     expect(screen.getByLabelText("Your entry")).toHaveDisplayValue("Half a thought");
   });
 
+  it("does not return after it is discarded", async () => {
+    await launchApp();
+    await pressControls("Write");
+    await enterText("Your entry", "Half a thought");
+
+    await pressControls("Close", "Write", "Discard draft", "Discard", "Write");
+
+    expect(screen.getByLabelText("Your entry")).toHaveDisplayValue("");
+  });
+
   it("survives a kill immediately after the app enters the background", async () => {
     const services = await launchApp();
     await pressControls("Tired", "Hashtag", "#walks", "Locked, so only you can read this");

@@ -154,7 +154,10 @@ describe("an open post", () => {
   const ownComment = buildComment(POST, { authorId: MEMBER.id });
 
   async function openPost(comments = []) {
-    const services = await launchApp({ entries: [POST], comments });
+    const services = await launchApp({
+      entries: [{ ...POST, commentCount: comments.length }],
+      comments,
+    });
     await pressControls("Awake again.");
     return services;
   }
@@ -189,6 +192,16 @@ describe("an open post", () => {
     const [firstCall, secondCall] = callables.addComment.mock.calls;
     expect(secondCall).toEqual(firstCall);
     expect(screen.getByText("+2 watts for your kind words")).toBeOnTheScreen();
+  });
+
+  it("loads another user's comment when the live count rises", async () => {
+    const { updateDatabase } = await openPost();
+
+    await runAction(() =>
+      updateDatabase({ entries: [{ ...POST, commentCount: 1 }], comments: [buildComment(POST)] }),
+    );
+
+    expect(screen.getByText("Thinking of you.")).toBeOnTheScreen();
   });
 
   it("edits the user's own comment", async () => {

@@ -73,6 +73,16 @@ describe("the Player", () => {
     expect(audioPlayers.background).toMatchObject({ playing: true, volume: 0.8 });
   });
 
+  it("deselects a background sound that fails", async () => {
+    const { audioPlayers } = await startMeditation();
+    await pressControls("Background sound: None", RAIN.title);
+
+    await runAction(() => audioPlayers.background.failPlayback());
+
+    expect(screen.getByText("Couldn't play the background sound")).toBeOnTheScreen();
+    expect(getControl("Background sound: None")).toBeOnTheScreen();
+  });
+
   it("records a session that was completed offline when the connection returns", async () => {
     const services = await startMeditation();
     await setOnline(false);

@@ -5,6 +5,7 @@ import { ConnectionError, RefusalError } from "@/lib/errors";
 
 import {
   advanceTime,
+  enterText,
   killAndRelaunchApp,
   launchApp,
   pressControls,
@@ -90,6 +91,19 @@ it("sends a refused entry again on Retry", async () => {
 
   expect(getSentBodies(services)).toEqual(["First", "First"]);
   expect(screen.getAllByTestId("entry-card")).toHaveLength(1);
+});
+
+it("sends a higher revision when a shared entry is locked after a lost reply", async () => {
+  const services = await launchApp();
+  services.callables.createEntry.mockRejectedValueOnce(new ConnectionError("lost reply"));
+  await pressControls("Calm", "Locked, so only you can read this");
+  await enterText("Your entry", "First");
+
+  await pressControls("Share", "All", "Post options", "Lock");
+
+  const [firstRequest, secondRequest] = getSentRequests(services);
+  expect(firstRequest).toMatchObject({ isLocked: false, revision: 1 });
+  expect(secondRequest).toEqual({ ...firstRequest, isLocked: true, revision: 2 });
 });
 
 it("sends the deletion of an entry whose request is in progress", async () => {

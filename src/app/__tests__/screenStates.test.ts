@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { advanceTime, launchApp, pressControls, renderApp, setOnline } from "./support/appDriver";
 import { createFakeServices } from "./support/createFakeServices";
@@ -74,6 +75,18 @@ it.each(["Meditate", "Sounds", "Profile"])("%s marks its stored data as offline"
   await pressControls(tab);
 
   expect(screen.getByText("Offline. Showing what was saved earlier.")).toBeOnTheScreen();
+});
+
+it("Interests closes the keyboard, which would cover the error of a save", async () => {
+  await launchApp();
+  await setOnline(false);
+  await pressControls("Menu", "Settings", "Interests", "#music");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  await pressControls("Save");
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(screen.getByText("Needs a connection")).toBeOnTheScreen();
 });
 
 it("does not open Onboarding when the user cannot be read", async () => {

@@ -10,8 +10,6 @@ import { initializeI18n, selectLanguage } from "../i18n";
 import { getLocalizedCaption, getLocalizedTitle } from "../localizedContent";
 import { useDateFormatter } from "../useDateFormatter";
 
-jest.mock("react-native-paper-dates", () => ({ registerTranslation: jest.fn() }));
-
 beforeAll(initializeI18n);
 beforeEach(() => changeLanguage("en"));
 
