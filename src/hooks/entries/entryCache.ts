@@ -38,13 +38,15 @@ function updateEntryLists(queryClient: QueryClient, updatePages: PagesUpdater): 
   }
 }
 
-/** After a write: a fetch that started before it would put the old version back. */
-export function restartEntryFetches(queryClient: QueryClient): void {
+/** Applies a confirmed write now, and again after each fetch under way, which may predate it. */
+export function applyEntryWrite(queryClient: QueryClient, updateCache: () => void): void {
+  updateCache();
   const filters = { queryKey: QUERY_KEYS.entryLists, fetchStatus: "fetching" } as const;
   for (const { queryKey } of queryClient.getQueryCache().findAll(filters)) {
+    // Without `cancelRefetch`, this joins the running fetch and reads nothing more.
     void queryClient
-      .cancelQueries({ queryKey, exact: true })
-      .then(() => queryClient.invalidateQueries({ queryKey, exact: true }));
+      .refetchQueries({ queryKey, exact: true }, { cancelRefetch: false })
+      .then(updateCache);
   }
 }
 

@@ -6,7 +6,7 @@ import { clearEntryDraft } from "@/store/slices/draftsSlice";
 import { removeOutboxItem, selectQueuedEntryItem } from "@/store/slices/outboxSlice";
 import type { Entry, EntryContent, LocalDate } from "@bandi/domain";
 
-import { cacheEntry, evictEntry, restartEntryFetches } from "./entryCache";
+import { applyEntryWrite, cacheEntry, evictEntry } from "./entryCache";
 import { useServices } from "../app/useServices";
 import { useUserId, useUserScope } from "../app/useUserScope";
 
@@ -37,8 +37,7 @@ export function useEntryActions(): EntryActions {
   }
 
   function applyResponse({ entry }: { entry: Entry }): void {
-    cacheEntry(queryClient, entry);
-    restartEntryFetches(queryClient);
+    applyEntryWrite(queryClient, () => cacheEntry(queryClient, entry));
   }
 
   return {
@@ -83,8 +82,7 @@ export function useEntryActions(): EntryActions {
       }
       const response = await callFunction("deleteEntry", request);
       store.dispatch(clearEntryDraft(entryId));
-      evictEntry(queryClient, entryId);
-      restartEntryFetches(queryClient);
+      applyEntryWrite(queryClient, () => evictEntry(queryClient, entryId));
       return response;
     },
   };

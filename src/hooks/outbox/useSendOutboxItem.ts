@@ -8,7 +8,7 @@ import { useErrorToast } from "../app/useErrorToast";
 import { useRewardToast } from "../app/useRewardToast";
 import { useServices } from "../app/useServices";
 import { useUserScope } from "../app/useUserScope";
-import { cacheEntry, evictEntry, restartEntryFetches } from "../entries/entryCache";
+import { applyEntryWrite, cacheEntry, evictEntry } from "../entries/entryCache";
 
 /** These concern the sign-in and not the item, so a later attempt can succeed. */
 const TRANSIENT_REASONS = ["unauthenticated", "user-mismatch"];
@@ -30,16 +30,14 @@ export function useSendOutboxItem(): (item: OutboxItem) => Promise<void> {
       case "createEntry": {
         const { entry, earnedWatts } = await callFunction(item.type, item.request);
         if (isCurrent(item)) {
-          cacheEntry(queryClient, entry);
-          restartEntryFetches(queryClient);
+          applyEntryWrite(queryClient, () => cacheEntry(queryClient, entry));
           showReward("entry", earnedWatts);
         }
         break;
       }
       case "deleteEntry":
         await callFunction(item.type, item.request);
-        evictEntry(queryClient, item.id);
-        restartEntryFetches(queryClient);
+        applyEntryWrite(queryClient, () => evictEntry(queryClient, item.id));
         break;
       case "completeSession": {
         const { earnedWatts } = await callFunction(item.type, item.request);
