@@ -79,10 +79,12 @@ export interface Meditation extends z.infer<typeof meditationSchema> {
   createdAt: number;
 }
 
+const captionTextSchema = z.string(VALIDATION_CODES.captionInvalid).min(1).max(300);
+
 const captionSchema = z.object({
-  startSec: z.number().nonnegative(),
-  text: z.string().min(1).max(300),
-  textKo: z.string().min(1).max(300),
+  startSec: z.number(VALIDATION_CODES.captionInvalid).nonnegative(),
+  text: captionTextSchema,
+  textKo: captionTextSchema,
 });
 export type Caption = z.infer<typeof captionSchema>;
 

@@ -1,6 +1,7 @@
 /** The messages of the form schemas. The app translates each code into the user's language. */
 export const VALIDATION_CODES = {
   audioKeyInvalid: "audio-key-invalid",
+  captionInvalid: "caption-invalid",
   commentBodyEmpty: "comment-body-empty",
   commentBodyTooLong: "comment-body-too-long",
   composerNameEmpty: "composer-name-empty",

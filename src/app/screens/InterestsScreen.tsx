@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import InterestPicker from "@/components/account/InterestPicker";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useUpdatePreferences } from "@/hooks/account/useUpdatePreferences";
 import { useErrorToast } from "@/hooks/app/useErrorToast";
+import { createFormResolver } from "@/lib/formResolver";
 import { interestsFormSchema } from "@/lib/profileForms";
 import Button from "@/ui/Button";
 import Screen from "@/ui/screen/Screen";
@@ -22,7 +22,7 @@ export default function InterestsScreen(): ReactNode {
   const update = useUpdatePreferences();
   const form = useForm({
     defaultValues: { hashtags: interests, hashtagInput: "" },
-    resolver: zodResolver(interestsFormSchema),
+    resolver: createFormResolver(interestsFormSchema),
   });
   const submitForm = form.handleSubmit(({ hashtags }) =>
     update.mutate({ interests: hashtags }, { onError: showError }),

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import EmotionIcon from "@/components/emotions/EmotionIcon";
 import { QUERY_KEYS } from "@/hooks/app/queryKeys";
 import { useCallableMutation } from "@/hooks/app/useCallableMutation";
 import { getErrorMessage } from "@/i18n/errorMessages";
+import { createFormResolver } from "@/lib/formResolver";
 import { onboardingFormSchema } from "@/lib/profileForms";
 import Button from "@/ui/Button";
 import ErrorText from "@/ui/ErrorText";
@@ -29,7 +29,7 @@ export default function OnboardingScreen(): ReactNode {
   const creation = useCallableMutation("createUser", QUERY_KEYS.user);
   const form = useForm({
     defaultValues: { nickname: "", hashtags: [], hashtagInput: "" },
-    resolver: zodResolver(onboardingFormSchema),
+    resolver: createFormResolver(onboardingFormSchema),
   });
 
   const submitForm = form.handleSubmit(({ nickname, hashtags }) =>

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
@@ -8,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "@/hooks/app/useServices";
 import { getErrorMessage } from "@/i18n/errorMessages";
 import { signInSchema, signUpSchema } from "@/lib/credentialSchemas";
+import { createFormResolver } from "@/lib/formResolver";
 import type { EmailCredentials } from "@/services/firebase/AuthService";
 import Button from "@/ui/Button";
 import FormTextField from "@/ui/FormTextField";
@@ -32,7 +32,7 @@ export default function EmailForm(): ReactNode {
 
   const form = useForm({
     defaultValues: { email: "", password: "" },
-    resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
+    resolver: createFormResolver(isSignUp ? signUpSchema : signInSchema),
   });
   const submission = useMutation({
     mutationFn: (credentials: EmailCredentials) =>

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
@@ -7,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/hooks/app/useServices";
 import { getErrorMessage } from "@/i18n/errorMessages";
 import { emailFormSchema } from "@/lib/credentialSchemas";
+import { createFormResolver } from "@/lib/formResolver";
 import Button from "@/ui/Button";
 import { useOverlay } from "@/ui/overlay/OverlayProvider";
 import Sheet from "@/ui/overlay/Sheet";
@@ -20,7 +20,7 @@ export default function PasswordResetSheet({ initialEmail }: { initialEmail: str
   const { dismissOverlay } = useOverlay();
   const form = useForm({
     defaultValues: { email: initialEmail },
-    resolver: zodResolver(emailFormSchema),
+    resolver: createFormResolver(emailFormSchema),
   });
   const request = useMutation({
     mutationFn: (email: string) => auth.sendPasswordReset(email, i18n.language),

@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { Controller, FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useSaveMeditation } from "@/hooks/meditations/useCatalogue";
 import { getErrorMessage } from "@/i18n/errorMessages";
+import { createFormResolver } from "@/lib/formResolver";
 import { meditationFormSchema, type MeditationFormValues } from "@/lib/meditationForm";
 import Button from "@/ui/Button";
 import ErrorText from "@/ui/ErrorText";
@@ -22,8 +22,8 @@ export default function MeditationForm({
   defaultValues: MeditationFormValues;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues, resolver: zodResolver(meditationFormSchema) });
-  const { errors, isDirty } = form.formState;
+  const form = useForm({ defaultValues, resolver: createFormResolver(meditationFormSchema) });
+  const { isDirty } = form.formState;
   const saving = useSaveMeditation();
   useFormExit({ isDirty, isSaved: saving.isSuccess });
 
@@ -61,7 +61,6 @@ export default function MeditationForm({
           name="captions"
           label={t("catalogue.captions")}
           hint={t("catalogue.captionsHint")}
-          errorMessage={errors.captions && t("catalogue.captionsError")}
         />
         <ListGroup>
           <Controller

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useCurrentUser } from "@/hooks/account/useCurrentUser";
 import { useUpdateNickname } from "@/hooks/account/useNickname";
 import { getErrorMessage } from "@/i18n/errorMessages";
+import { createFormResolver } from "@/lib/formResolver";
 import Button from "@/ui/Button";
 import ErrorText from "@/ui/ErrorText";
 import { useOverlay } from "@/ui/overlay/OverlayProvider";
@@ -22,7 +22,7 @@ export default function NicknameSheet(): ReactNode {
   const update = useUpdateNickname();
   const form = useForm({
     defaultValues: { nickname },
-    resolver: zodResolver(updateNicknameRequestSchema),
+    resolver: createFormResolver(updateNicknameRequestSchema),
   });
   const submitForm = form.handleSubmit((values) =>
     update.mutate(values.nickname, { onSuccess: dismissOverlay }),

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
@@ -11,6 +10,7 @@ import {
   entryDraftSchema,
   hasUnsavedChanges,
 } from "@/lib/entryDrafts";
+import { createFormResolver } from "@/lib/formResolver";
 import { clearEntryDraft, saveEntryDraft } from "@/store/slices/draftsSlice";
 import { setSuggestionEmotion } from "@/store/slices/playerSlice";
 import { useAppStore } from "@/store/store";
@@ -46,7 +46,10 @@ export function useEntryForm({ draftKey, entry, preset }: EntryFormOptions): Ent
   const { createEntry, updateEntry } = useEntryActions();
   const [storedDraft] = useState(store.getState().drafts.entries[draftKey]);
   const [initialDraft] = useState({ ...(storedDraft ?? createDraft(entry)), ...preset });
-  const form = useForm({ defaultValues: initialDraft, resolver: zodResolver(entryDraftSchema) });
+  const form = useForm({
+    defaultValues: initialDraft,
+    resolver: createFormResolver(entryDraftSchema),
+  });
 
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: async (content: EntryContent) => {

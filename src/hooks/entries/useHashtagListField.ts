@@ -27,8 +27,6 @@ export function useHashtagListField(schema: ZodType<string[]>): HashtagListField
     name: "hashtagInput",
   });
   const hashtags = listField.value;
-  // The form reports an invalid element as an array, with the error at the element's index.
-  const firstError = [fieldState.error].flat().find(Boolean);
 
   function storeIfValid(candidates: string[]): boolean {
     const result = schema.safeParse(candidates);
@@ -49,7 +47,7 @@ export function useHashtagListField(schema: ZodType<string[]>): HashtagListField
   return {
     hashtags,
     input: inputField.value,
-    errorMessage: getValidationMessage(firstError?.message, t),
+    errorMessage: getValidationMessage(fieldState.error?.message, t),
     setInput,
     confirmInput: () => {
       if (storeIfValid(collectHashtags({ hashtags, hashtagInput: inputField.value }))) {

@@ -127,7 +127,6 @@ export const catalogue = {
   audioKeyHint: "Its path on the media server",
   captions: "Captions",
   captionsHint: "One a line: 0:05 | English | Korean",
-  captionsError: "Write each caption on its own line, as 0:05 | English | Korean.",
   isActive: "Active",
   isActiveHint: "An inactive item stays playable for those who unlocked it",
 };

@@ -39,6 +39,7 @@ export const refusals = {
 
 export const validation = {
   "audio-key-invalid": "Use a file path such as guided/rest.m4a.",
+  "caption-invalid": "Write each caption on its own line, as 0:05 | English | Korean.",
   "comment-body-empty": "Write a few words first.",
   "comment-body-too-long": "A comment can have up to 500 characters.",
   "composer-name-empty": "Music needs a composer.",

@@ -126,7 +126,6 @@ export const catalogue = {
   audioKeyHint: "미디어 서버의 파일 경로",
   captions: "자막",
   captionsHint: "한 줄에 하나씩: 0:05 | 영어 | 한국어",
-  captionsError: "자막은 한 줄에 하나씩 0:05 | 영어 | 한국어 형식으로 적어 주세요.",
   isActive: "활성",
   isActiveHint: "비활성이어도 이미 연 회원은 계속 들을 수 있어요",
 };

@@ -39,6 +39,7 @@ export const refusals = {
 
 export const validation = {
   "audio-key-invalid": "guided/rest.m4a 같은 파일 경로를 입력해 주세요.",
+  "caption-invalid": "자막은 한 줄에 하나씩 0:05 | 영어 | 한국어 형식으로 적어 주세요.",
   "comment-body-empty": "댓글을 먼저 적어 주세요.",
   "comment-body-too-long": "댓글은 500자까지 쓸 수 있어요.",
   "composer-name-empty": "음악에는 작곡가가 필요해요.",
