@@ -1,3 +1,4 @@
+import { getCalendarDay } from "./support/calendar";
 import { getCommentField, getComments, submitComment } from "./support/comments";
 import { getText, pressButton, selectTab } from "./support/controls";
 import {
@@ -10,6 +11,7 @@ import {
 import {
   chooseEntryAction,
   deleteEntry,
+  fillComposer,
   getBodyField,
   getCard,
   openEntry,
@@ -18,8 +20,9 @@ import {
   writeSharedEntry,
 } from "./support/entries";
 import { expect, test } from "./support/fixtures";
-import { launchApp } from "./support/lifecycle";
+import { launchApp, restartApp, terminateApp, waitUntilStored } from "./support/lifecycle";
 import {
+  delayFirestoreResponses,
   dropNextResponse,
   dropResponses,
   goOffline,
@@ -38,6 +41,27 @@ test("an entry whose response is lost is stored and rewarded once", async ({ pag
   await expect(getCard(page, "Sent twice.")).not.toContainText("Waiting to sync");
   expect(await readEntries(user)).toHaveLength(1);
   expect(await readTransactions(user)).toMatchObject([{ amount: 10 }]);
+});
+
+test("an entry that syncs during a slow read of its list is in that list", async ({
+  page,
+  user,
+}) => {
+  await launchApp(page, user);
+  await waitUntilStored(page, user.nickname);
+  await terminateApp(page);
+  const releaseResponses = await delayFirestoreResponses(page);
+  await restartApp(page);
+  await selectTab(page, "Profile");
+  await pressButton(page, /^Write about this day/);
+  await fillComposer(page, "Faster than the calendar.");
+  await submitComposer(page);
+  await expect(getText(page, "+10 watts for today's entry")).toBeVisible();
+
+  releaseResponses();
+
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await expect(getCalendarDay(page, Date.now())).toHaveAccessibleName(/Calm$/);
 });
 
 test("a comment whose response is lost keeps its text, and is stored and rewarded once", async ({

@@ -36,3 +36,15 @@ export function readSessions(user) {
 export function readTransactions(user) {
   return findDocuments("wattTransactions", "userId", user.id);
 }
+
+/** For tests with many entries: the emulator scans the whole collection for each query. */
+export async function deleteEntries(author) {
+  const snapshot = await firestore
+    .collection("entries")
+    .where("authorId", "==", author.id)
+    .select()
+    .get();
+  const batch = firestore.batch();
+  snapshot.forEach(({ ref }) => batch.delete(ref));
+  await batch.commit();
+}

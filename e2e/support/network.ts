@@ -3,6 +3,8 @@ import { FUNCTIONS_REGION } from "@bandi/domain";
 import { restartApp } from "./lifecycle";
 import { PORTS } from "../../dev/backendConfig";
 
+const FIRESTORE_URL_PATTERN = new RegExp(`:${PORTS.firestore}/`);
+
 export function getFunctionUrlPattern(functionName) {
   return `**/${FUNCTIONS_REGION}/${functionName}`;
 }
@@ -49,5 +51,23 @@ export async function dropResponses(page, functionName) {
 
 /** The device stays online, but Firestore never responds. */
 export async function stallFirestore(page) {
-  await page.route(new RegExp(`:${PORTS.firestore}/`), () => {});
+  await page.route(FIRESTORE_URL_PATTERN, () => {});
+}
+
+/**
+ * From the next launch, Firestore evaluates queries at once, but its responses wait until the
+ * returned function is called. The SDK sends with POST and receives with GET.
+ */
+export async function delayFirestoreResponses(page) {
+  let releaseResponses;
+  const release = new Promise((resolve) => {
+    releaseResponses = resolve;
+  });
+  await page.route(FIRESTORE_URL_PATTERN, async (route) => {
+    if (route.request().method() === "GET") {
+      await release;
+    }
+    await route.continue();
+  });
+  return releaseResponses;
 }
