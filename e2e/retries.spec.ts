@@ -1,5 +1,3 @@
-import { times } from "lodash";
-
 import { getCalendarDay } from "./support/calendar";
 import { getCommentField, getComments, submitComment } from "./support/comments";
 import { getText, pressButton, selectTab } from "./support/controls";
