@@ -43,6 +43,7 @@ const nativeConfig = {
 
 module.exports = {
   testTimeout: 30_000,
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...nodeConfig,

@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { browserLocalPersistence, getReactNativePersistence } from "firebase/auth";
-import { getFirestore, terminate } from "firebase/firestore";
 import { Platform } from "react-native";
 
 import { readAppConfig } from "@/services/config";
@@ -30,11 +29,6 @@ export function createDevServices(): Services {
     host,
     persistence: isPreview ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   });
-
-  if (isPreview) {
-    // The emulator would keep the listeners of a reloaded page, and get slower with each reload.
-    addEventListener("pagehide", () => void terminate(getFirestore(auth.app)));
-  }
 
   return {
     ...createFirebaseServices(auth, AsyncStorage),

@@ -32,6 +32,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its size, as on a phone. At size 0, a list would mount every item. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -32,30 +32,30 @@ import YearOverviewScreen from "../screens/YearOverviewScreen";
 function renderMemberScreens({ role }: User): ReactNode {
   return (
     <>
-      <Stack.Screen name="Main" component={MainNavigator} />
+      <Stack.Screen name="Main" getComponent={() => MainNavigator} />
       <Stack.Screen
         name="Composer"
-        component={ComposerScreen}
+        getComponent={() => ComposerScreen}
         options={SLIDE_UP_OPTIONS}
         getId={({ params }) => params?.entryId ?? "new"}
       />
-      <Stack.Screen name="Player" component={PlayerScreen} options={SLIDE_UP_OPTIONS} />
-      <Stack.Screen name="Activity" component={ActivityScreen} />
-      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-      <Stack.Screen name="DiarySearch" component={DiarySearchScreen} />
-      <Stack.Screen name="DiaryTransfer" component={DiaryTransferScreen} />
-      <Stack.Screen name="HashtagFeed" component={HashtagFeedScreen} />
-      <Stack.Screen name="Help" component={HelpScreen} />
-      <Stack.Screen name="Interests" component={InterestsScreen} />
-      <Stack.Screen name="MutedTerms" component={MutedTermsScreen} />
-      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Wallet" component={WalletScreen} />
-      <Stack.Screen name="YearOverview" component={YearOverviewScreen} />
+      <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+      <Stack.Screen name="BlockedUsers" getComponent={() => BlockedUsersScreen} />
+      <Stack.Screen name="DiarySearch" getComponent={() => DiarySearchScreen} />
+      <Stack.Screen name="DiaryTransfer" getComponent={() => DiaryTransferScreen} />
+      <Stack.Screen name="HashtagFeed" getComponent={() => HashtagFeedScreen} />
+      <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+      <Stack.Screen name="Interests" getComponent={() => InterestsScreen} />
+      <Stack.Screen name="MutedTerms" getComponent={() => MutedTermsScreen} />
+      <Stack.Screen name="PostDetail" getComponent={() => PostDetailScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Wallet" getComponent={() => WalletScreen} />
+      <Stack.Screen name="YearOverview" getComponent={() => YearOverviewScreen} />
       {role === "moderator" && (
         <>
-          <Stack.Screen name="Moderation" component={ModerationScreen} />
-          <Stack.Screen name="MeditationEditor" component={MeditationEditorScreen} />
+          <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
+          <Stack.Screen name="MeditationEditor" getComponent={() => MeditationEditorScreen} />
         </>
       )}
     </>
@@ -72,13 +72,15 @@ export default function AppNavigation(): ReactNode {
     <CurrentUserContext value={user ?? null}>
       <NavigationRoot>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          {userId === null && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+          {userId === null && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
           {userId !== null && user === undefined && (
-            <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
+            <Stack.Screen name="AccountLoading" getComponent={() => AccountLoadingScreen} />
           )}
-          {user === null && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+          {user === null && (
+            <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          )}
           {user && renderMemberScreens(user)}
-          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
           {CRISIS_SCREENS}
         </Stack.Navigator>
       </NavigationRoot>

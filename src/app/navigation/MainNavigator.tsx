@@ -28,11 +28,11 @@ const DRAWER_OPTIONS: DrawerNavigationOptions = {
 function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Meditate" component={MeditateScreen} />
-      <Tab.Screen name="Sounds" component={SoundsScreen} />
-      <Tab.Screen name="Statistics" component={StatisticsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Feed" getComponent={() => FeedScreen} />
+      <Tab.Screen name="Meditate" getComponent={() => MeditateScreen} />
+      <Tab.Screen name="Sounds" getComponent={() => SoundsScreen} />
+      <Tab.Screen name="Statistics" getComponent={() => StatisticsScreen} />
+      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>
   );
 }

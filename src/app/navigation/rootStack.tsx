@@ -20,7 +20,7 @@ export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
 /** Reachable in every state: signed out, offline and locked. */
 export const CRISIS_SCREENS = (
   <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
-    <Stack.Screen name="CrisisHelp" component={CrisisHelpScreen} />
-    <Stack.Screen name="BreathingExercise" component={BreathingExerciseScreen} />
+    <Stack.Screen name="CrisisHelp" getComponent={() => CrisisHelpScreen} />
+    <Stack.Screen name="BreathingExercise" getComponent={() => BreathingExerciseScreen} />
   </Stack.Group>
 );

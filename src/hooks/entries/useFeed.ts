@@ -1,20 +1,14 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 
 import type { FeedFilter } from "@/lib/entryFilters";
-import {
-  type EntryPage,
-  findNewEntries,
-  insertNewEntries,
-  reconcileWithLivePage,
-} from "@/lib/entryPages";
+import { findNewEntries, insertNewEntries, reconcileWithLivePage } from "@/lib/entryPages";
 import type { PagedQuery } from "@/lib/queryStatus";
 import type { Entry } from "@bandi/domain";
 
 import { updateEntryList } from "./entryCache";
 import { useEntries } from "./useEntries";
-import { useServices } from "../app/useServices";
+import { useLivePage } from "./useLivePage";
 import { useUserId } from "../app/useUserScope";
 import { useContentFilter, useFilteredQuery } from "../safety/useContentFilter";
 
@@ -22,26 +16,6 @@ interface Feed {
   query: PagedQuery<Entry>;
   /** True while new entries are held back, because the list is not at its top. */
   hasNewEntries: boolean;
-}
-
-/** The feed's first page as the server has it now. Undefined while the screen is not focused. */
-function useLivePage(filter: FeedFilter): EntryPage | undefined {
-  const { entries } = useServices();
-  const [snapshot, setSnapshot] = useState<{ filter: FeedFilter; page: EntryPage }>();
-
-  useFocusEffect(
-    useCallback(() => {
-      const unsubscribe = entries.subscribeToFirstFeedPage(filter, (page) =>
-        setSnapshot({ filter, page }),
-      );
-      return () => {
-        unsubscribe();
-        setSnapshot(undefined);
-      };
-    }, [entries, filter]),
-  );
-
-  return snapshot?.filter === filter ? snapshot.page : undefined;
 }
 
 /** `hashtags` must be memoized. Null is the feed of all shared entries. */
