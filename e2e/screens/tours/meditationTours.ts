@@ -31,7 +31,7 @@ export async function capturePlayerOutcomes(tour) {
   await tour.signIn((await createUser()).email, PASSWORD);
   await tour.selectTab(texts.tabs.Sounds);
   await page.route("**/*.m4a", (route) => route.abort());
-  await page.getByRole("button", { name: /Bandi/ }).last().click();
+  await page.getByRole("button", { name: /Bandi/ }).first().click();
   await page.getByText(texts.player.error).last().waitFor();
   await tour.captureScreen("player-error");
 

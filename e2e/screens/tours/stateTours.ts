@@ -102,7 +102,9 @@ export async function captureQueuedEntry(tour) {
 }
 
 export async function captureCrash(tour) {
-  await tour.page.addInitScript(() => localStorage.setItem("persist:settings", "{"));
+  await tour.page.getByText(tour.texts.app.tagline).waitFor();
+  await tour.page.waitForFunction(() => localStorage.getItem("persist:settings"));
+  await tour.page.evaluate(() => localStorage.setItem("persist:settings", "{"));
   await tour.page.reload();
   await tour.page.getByText(tour.texts.states.crash.title).waitFor();
   await tour.captureScreen("state-crash");
