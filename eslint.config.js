@@ -77,6 +77,13 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ["src/app/navigation/screenLoaders.ts"],
+    rules: {
+      "@typescript-eslint/no-require-imports": "off",
+      "@typescript-eslint/explicit-function-return-type": "off",
+    },
+  },
   // Playwright requires an empty pattern for a fixture without dependencies.
   {
     files: ["e2e/**"],

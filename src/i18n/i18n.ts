@@ -3,7 +3,7 @@ import "intl-pluralrules";
 
 import { getLocales, type Locale } from "expo-localization";
 import { use as registerPlugin } from "i18next";
-import { initReactI18next } from "react-i18next";
+import { getI18n, initReactI18next } from "react-i18next";
 
 import { type Language, LANGUAGES } from "@/constants/settingsOptions";
 
@@ -31,4 +31,12 @@ export function initializeI18n(): void {
     // React renders strings as text, so HTML escaping would only corrupt them.
     interpolation: { escapeValue: false },
   });
+}
+
+/** `changeLanguage` renders every text again, even when it is given the current language. */
+export function applyLanguage(language: Language): void {
+  const i18n = getI18n();
+  if (i18n.language !== language) {
+    void i18n.changeLanguage(language);
+  }
 }

@@ -8,54 +8,35 @@ import type { User } from "@bandi/domain";
 import MainNavigator from "./MainNavigator";
 import NavigationRoot from "./NavigationRoot";
 import { CRISIS_SCREENS, SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from "./rootStack";
-import AboutScreen from "../screens/AboutScreen";
-import AccountLoadingScreen from "../screens/AccountLoadingScreen";
-import ActivityScreen from "../screens/ActivityScreen";
-import BlockedUsersScreen from "../screens/BlockedUsersScreen";
-import ComposerScreen from "../screens/ComposerScreen";
-import DiarySearchScreen from "../screens/DiarySearchScreen";
-import DiaryTransferScreen from "../screens/DiaryTransferScreen";
-import HashtagFeedScreen from "../screens/HashtagFeedScreen";
-import HelpScreen from "../screens/HelpScreen";
-import InterestsScreen from "../screens/InterestsScreen";
-import MeditationEditorScreen from "../screens/MeditationEditorScreen";
-import ModerationScreen from "../screens/ModerationScreen";
-import MutedTermsScreen from "../screens/MutedTermsScreen";
-import OnboardingScreen from "../screens/OnboardingScreen";
-import PlayerScreen from "../screens/PlayerScreen";
-import PostDetailScreen from "../screens/PostDetailScreen";
-import SettingsScreen from "../screens/SettingsScreen";
-import WalletScreen from "../screens/WalletScreen";
-import WelcomeScreen from "../screens/WelcomeScreen";
-import YearOverviewScreen from "../screens/YearOverviewScreen";
+import { SCREEN_LOADERS } from "./screenLoaders";
 
 function renderMemberScreens({ role }: User): ReactNode {
   return (
     <>
-      <Stack.Screen name="Main" getComponent={() => MainNavigator} />
+      <Stack.Screen name="Main" component={MainNavigator} />
       <Stack.Screen
         name="Composer"
-        getComponent={() => ComposerScreen}
+        getComponent={SCREEN_LOADERS.Composer}
         options={SLIDE_UP_OPTIONS}
         getId={({ params }) => params?.entryId ?? "new"}
       />
-      <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={SLIDE_UP_OPTIONS} />
-      <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
-      <Stack.Screen name="BlockedUsers" getComponent={() => BlockedUsersScreen} />
-      <Stack.Screen name="DiarySearch" getComponent={() => DiarySearchScreen} />
-      <Stack.Screen name="DiaryTransfer" getComponent={() => DiaryTransferScreen} />
-      <Stack.Screen name="HashtagFeed" getComponent={() => HashtagFeedScreen} />
-      <Stack.Screen name="Help" getComponent={() => HelpScreen} />
-      <Stack.Screen name="Interests" getComponent={() => InterestsScreen} />
-      <Stack.Screen name="MutedTerms" getComponent={() => MutedTermsScreen} />
-      <Stack.Screen name="PostDetail" getComponent={() => PostDetailScreen} />
-      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-      <Stack.Screen name="Wallet" getComponent={() => WalletScreen} />
-      <Stack.Screen name="YearOverview" getComponent={() => YearOverviewScreen} />
+      <Stack.Screen name="Player" getComponent={SCREEN_LOADERS.Player} options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="Activity" getComponent={SCREEN_LOADERS.Activity} />
+      <Stack.Screen name="BlockedUsers" getComponent={SCREEN_LOADERS.BlockedUsers} />
+      <Stack.Screen name="DiarySearch" getComponent={SCREEN_LOADERS.DiarySearch} />
+      <Stack.Screen name="DiaryTransfer" getComponent={SCREEN_LOADERS.DiaryTransfer} />
+      <Stack.Screen name="HashtagFeed" getComponent={SCREEN_LOADERS.HashtagFeed} />
+      <Stack.Screen name="Help" getComponent={SCREEN_LOADERS.Help} />
+      <Stack.Screen name="Interests" getComponent={SCREEN_LOADERS.Interests} />
+      <Stack.Screen name="MutedTerms" getComponent={SCREEN_LOADERS.MutedTerms} />
+      <Stack.Screen name="PostDetail" getComponent={SCREEN_LOADERS.PostDetail} />
+      <Stack.Screen name="Settings" getComponent={SCREEN_LOADERS.Settings} />
+      <Stack.Screen name="Wallet" getComponent={SCREEN_LOADERS.Wallet} />
+      <Stack.Screen name="YearOverview" getComponent={SCREEN_LOADERS.YearOverview} />
       {role === "moderator" && (
         <>
-          <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
-          <Stack.Screen name="MeditationEditor" getComponent={() => MeditationEditorScreen} />
+          <Stack.Screen name="Moderation" getComponent={SCREEN_LOADERS.Moderation} />
+          <Stack.Screen name="MeditationEditor" getComponent={SCREEN_LOADERS.MeditationEditor} />
         </>
       )}
     </>
@@ -72,15 +53,15 @@ export default function AppNavigation(): ReactNode {
     <CurrentUserContext value={user ?? null}>
       <NavigationRoot>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          {userId === null && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
+          {userId === null && <Stack.Screen name="Welcome" getComponent={SCREEN_LOADERS.Welcome} />}
           {userId !== null && user === undefined && (
-            <Stack.Screen name="AccountLoading" getComponent={() => AccountLoadingScreen} />
+            <Stack.Screen name="AccountLoading" getComponent={SCREEN_LOADERS.AccountLoading} />
           )}
           {user === null && (
-            <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+            <Stack.Screen name="Onboarding" getComponent={SCREEN_LOADERS.Onboarding} />
           )}
           {user && renderMemberScreens(user)}
-          <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="About" getComponent={SCREEN_LOADERS.About} />
           {CRISIS_SCREENS}
         </Stack.Navigator>
       </NavigationRoot>

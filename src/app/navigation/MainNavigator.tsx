@@ -8,13 +8,9 @@ import { useProfileEntries } from "@/hooks/entries/useDiary";
 import { useOutboxSync } from "@/hooks/outbox/useOutboxSync";
 
 import DrawerMenu from "./DrawerMenu";
+import { SCREEN_LOADERS } from "./screenLoaders";
 import TabBar from "./TabBar";
 import type { DrawerParamList, RootStackScreenProps, TabParamList } from "./types";
-import FeedScreen from "../screens/FeedScreen";
-import MeditateScreen from "../screens/MeditateScreen";
-import ProfileScreen from "../screens/ProfileScreen";
-import SoundsScreen from "../screens/SoundsScreen";
-import StatisticsScreen from "../screens/StatisticsScreen";
 
 const Drawer = createDrawerNavigator<DrawerParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -28,11 +24,11 @@ const DRAWER_OPTIONS: DrawerNavigationOptions = {
 function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Feed" getComponent={() => FeedScreen} />
-      <Tab.Screen name="Meditate" getComponent={() => MeditateScreen} />
-      <Tab.Screen name="Sounds" getComponent={() => SoundsScreen} />
-      <Tab.Screen name="Statistics" getComponent={() => StatisticsScreen} />
-      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
+      <Tab.Screen name="Feed" getComponent={SCREEN_LOADERS.Feed} />
+      <Tab.Screen name="Meditate" getComponent={SCREEN_LOADERS.Meditate} />
+      <Tab.Screen name="Sounds" getComponent={SCREEN_LOADERS.Sounds} />
+      <Tab.Screen name="Statistics" getComponent={SCREEN_LOADERS.Statistics} />
+      <Tab.Screen name="Profile" getComponent={SCREEN_LOADERS.Profile} />
     </Tab.Navigator>
   );
 }

@@ -3,9 +3,8 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 
+import { SCREEN_LOADERS } from "./screenLoaders";
 import type { RootStackParamList } from "./types";
-import BreathingExerciseScreen from "../screens/BreathingExerciseScreen";
-import CrisisHelpScreen from "../screens/CrisisHelpScreen";
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -20,7 +19,7 @@ export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
 /** Reachable in every state: signed out, offline and locked. */
 export const CRISIS_SCREENS = (
   <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
-    <Stack.Screen name="CrisisHelp" getComponent={() => CrisisHelpScreen} />
-    <Stack.Screen name="BreathingExercise" getComponent={() => BreathingExerciseScreen} />
+    <Stack.Screen name="CrisisHelp" getComponent={SCREEN_LOADERS.CrisisHelp} />
+    <Stack.Screen name="BreathingExercise" getComponent={SCREEN_LOADERS.BreathingExercise} />
   </Stack.Group>
 );

@@ -1,12 +1,11 @@
 import { useLocales } from "expo-localization";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { changeLanguage } from "i18next";
 import { type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { useSetting } from "@/hooks/app/useSetting";
-import { selectLanguage } from "@/i18n/i18n";
+import { applyLanguage, selectLanguage } from "@/i18n/i18n";
 import { createTheme } from "@/ui/theme/theme";
 
 /** Applies the theme and the language, from the user's settings or else from the phone's. */
@@ -20,7 +19,7 @@ export default function AppearanceProvider({ children }: PropsWithChildren): Rea
   const isDark = (colorMode === "auto" ? phoneColorScheme : colorMode) === "dark";
   const theme = useMemo(() => createTheme(isDark, accent), [isDark, accent]);
 
-  useLayoutEffect(() => void changeLanguage(language ?? phoneLanguage), [language, phoneLanguage]);
+  useLayoutEffect(() => applyLanguage(language ?? phoneLanguage), [language, phoneLanguage]);
   // The window's own colour shows behind screen transitions and the keyboard.
   useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
 

@@ -6,6 +6,7 @@ import WriteEmptyState from "@/components/entries/WriteEmptyState";
 import BalanceCard from "@/components/watts/BalanceCard";
 import RewardProgress from "@/components/watts/RewardProgress";
 import TransactionRow from "@/components/watts/TransactionRow";
+import { useCatalogue } from "@/hooks/meditations/useCatalogue";
 import { useTransactions } from "@/hooks/watts/useWallet";
 import GroupedItem from "@/ui/list/GroupedItem";
 import PagedList from "@/ui/list/PagedList";
@@ -15,6 +16,7 @@ import SectionHeading from "@/ui/SectionHeading";
 export default function WalletScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useTransactions();
+  const { allMeditations } = useCatalogue();
 
   return (
     <Screen title={t("watts.title")}>
@@ -33,7 +35,7 @@ export default function WalletScreen(): ReactNode {
         }
         renderItem={({ item, index }) => (
           <GroupedItem isFirst={index === 0} isLast={item === query.items?.at(-1)}>
-            <TransactionRow transaction={item} />
+            <TransactionRow transaction={item} meditations={allMeditations} />
           </GroupedItem>
         )}
         emptyState={<WriteEmptyState title={t("watts.emptyHistory")} />}

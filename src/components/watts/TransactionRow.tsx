@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useMeditation } from "@/hooks/meditations/useCatalogue";
 import { getLocalizedTitle, joinDetails } from "@/i18n/localizedContent";
 import { useDateFormatter } from "@/i18n/useDateFormatter";
 import type { IconName } from "@/ui/Icon";
 import ListRow from "@/ui/ListRow";
 import Text from "@/ui/Text";
-import type { WattTransaction, WattTransactionReason } from "@bandi/domain";
+import type { Meditation, WattTransaction, WattTransactionReason } from "@bandi/domain";
 
 export const TRANSACTION_ICONS: Record<WattTransactionReason, IconName> = {
   entry: "pencil-outline",
@@ -18,15 +17,16 @@ export const TRANSACTION_ICONS: Record<WattTransactionReason, IconName> = {
   refund: "cash-refund",
 };
 
-export default function TransactionRow({
-  transaction,
-}: {
+interface Props {
   transaction: WattTransaction;
-}): ReactNode {
+  meditations: Meditation[] | undefined;
+}
+
+export default function TransactionRow({ transaction, meditations }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const formatDate = useDateFormatter();
   const { reason, amount, refId, createdAt } = transaction;
-  const meditation = useMeditation(reason === "unlock" ? refId : null);
+  const meditation = reason === "unlock" && meditations?.find(({ id }) => id === refId);
   const isCredit = amount > 0;
 
   return (

@@ -1,0 +1,32 @@
+import type { ComponentType } from "react";
+
+/** For `getComponent`: a screen and its libraries are evaluated on its first visit, not at launch. */
+export const SCREEN_LOADERS = {
+  About: () => require("../screens/AboutScreen").default,
+  AccountLoading: () => require("../screens/AccountLoadingScreen").default,
+  Activity: () => require("../screens/ActivityScreen").default,
+  BlockedUsers: () => require("../screens/BlockedUsersScreen").default,
+  BreathingExercise: () => require("../screens/BreathingExerciseScreen").default,
+  Composer: () => require("../screens/ComposerScreen").default,
+  CrisisHelp: () => require("../screens/CrisisHelpScreen").default,
+  DiarySearch: () => require("../screens/DiarySearchScreen").default,
+  DiaryTransfer: () => require("../screens/DiaryTransferScreen").default,
+  Feed: () => require("../screens/FeedScreen").default,
+  HashtagFeed: () => require("../screens/HashtagFeedScreen").default,
+  Help: () => require("../screens/HelpScreen").default,
+  Interests: () => require("../screens/InterestsScreen").default,
+  Meditate: () => require("../screens/MeditateScreen").default,
+  MeditationEditor: () => require("../screens/MeditationEditorScreen").default,
+  Moderation: () => require("../screens/ModerationScreen").default,
+  MutedTerms: () => require("../screens/MutedTermsScreen").default,
+  Onboarding: () => require("../screens/OnboardingScreen").default,
+  Player: () => require("../screens/PlayerScreen").default,
+  PostDetail: () => require("../screens/PostDetailScreen").default,
+  Profile: () => require("../screens/ProfileScreen").default,
+  Settings: () => require("../screens/SettingsScreen").default,
+  Sounds: () => require("../screens/SoundsScreen").default,
+  Statistics: () => require("../screens/StatisticsScreen").default,
+  Wallet: () => require("../screens/WalletScreen").default,
+  Welcome: () => require("../screens/WelcomeScreen").default,
+  YearOverview: () => require("../screens/YearOverviewScreen").default,
+} satisfies Record<string, () => ComponentType>;
