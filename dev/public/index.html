@@ -24,6 +24,12 @@
       * {
         font-synthesis: none;
         scrollbar-width: none;
+        word-break: keep-all;
+      }
+      @font-face {
+        font-family: Figtree_600SemiBold;
+        src: local("Noto Sans CJK KR Bold"), local("AppleSDGothicNeo-SemiBold");
+        unicode-range: U+AC00-D7A3;
       }
       input,
       textarea {

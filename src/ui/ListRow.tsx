@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { type AccessibilityProps, StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import { type AccessibilityProps, StyleSheet } from "react-native";
+import { List } from "react-native-paper";
 
 import Icon, { type IconName } from "./Icon";
 import { layoutStyles } from "./layoutStyles";
-import Text from "./Text";
 import { CARD_PADDING } from "./theme/metrics";
+import { useAppTheme } from "./theme/theme";
+
+const UNLIMITED_LINE_COUNT = 0;
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -23,48 +25,40 @@ export interface ListRowProps extends Pick<
 }
 
 export default function ListRow({
-  title,
-  titleLineCount,
-  description,
+  titleLineCount = UNLIMITED_LINE_COUNT,
   icon,
   leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" />,
   isDestructive = false,
-  ...accessibilityProps
+  ...itemProps
 }: ListRowProps): ReactNode {
-  const content = (
-    <View style={[layoutStyles.row, styles.row]}>
-      {icon && <Icon name={icon} color={isDestructive ? "error" : "onSurfaceVariant"} />}
-      {leading}
-      <View accessible={!onPress} style={layoutStyles.fill}>
-        <Text
-          variant="titleSmall"
-          color={isDestructive ? "error" : "onSurface"}
-          numberOfLines={titleLineCount}
-        >
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {description}
-          </Text>
-        )}
-      </View>
-      {trailing}
-    </View>
-  );
+  const { colors, fonts } = useAppTheme();
 
-  if (!onPress) {
-    return content;
-  }
   return (
-    <TouchableRipple role="button" onPress={onPress} {...accessibilityProps}>
-      {content}
-    </TouchableRipple>
+    <List.Item
+      role={onPress && "button"}
+      // A row that is not itself a control may contain one, which must stay reachable.
+      accessible={onPress !== undefined}
+      onPress={onPress}
+      left={() =>
+        icon ? <Icon name={icon} color={isDestructive ? "error" : "onSurfaceVariant"} /> : leading
+      }
+      right={() => trailing}
+      titleNumberOfLines={titleLineCount}
+      descriptionNumberOfLines={UNLIMITED_LINE_COUNT}
+      titleStyle={[fonts.titleSmall, isDestructive && { color: colors.error }]}
+      descriptionStyle={fonts.bodySmall}
+      style={styles.item}
+      containerStyle={[layoutStyles.row, styles.row]}
+      contentStyle={styles.content}
+      {...itemProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
+  item: { paddingLeft: CARD_PADDING, paddingRight: CARD_PADDING, paddingVertical: 10 },
+  row: { minHeight: 36, marginVertical: 0 },
+  content: { flex: 1, paddingLeft: 0 },
 });

@@ -39,7 +39,7 @@ export async function captureFeed(tour) {
 
 export async function captureComposer(tour) {
   const { page, texts } = tour;
-  await tour.signIn((await createUser()).email, PASSWORD);
+  await tour.signIn((await createUser({ interests: ["tea"] })).email, PASSWORD);
   await getButton(page, texts.feed.write).click();
   await tour.pressButton(texts.common.save);
   await tour.captureScreen("composer-error");
@@ -49,7 +49,9 @@ export async function captureComposer(tour) {
     texts.composer.bodyLabel,
     "Sat by the window with tea and did nothing for twenty minutes. It was the best part of the week.",
   );
-  await tour.captureScreen("composer");
+  await tour.captureAndGoBack("composer");
+  await getButton(page, texts.feed.write).click();
+  await tour.captureScreen("composer-draft");
   await tour.pressButton(texts.composer.changeDay);
   await tour.captureAndGoBack("composer-day");
   await tour.pressButton(texts.composer.hashtag);

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import PlayerBackdrop from "@/components/player/PlayerBackdrop";
 import PlayerControls from "@/components/player/PlayerControls";
 import PlayerMessage from "@/components/player/PlayerMessage";
+import PlayerPanel from "@/components/player/PlayerPanel";
 import SleepTimerControl from "@/components/player/SleepTimerControl";
 import { useSetting } from "@/hooks/app/useSetting";
 import { usePlaybackState } from "@/hooks/player/usePlayback";
@@ -13,7 +13,6 @@ import IconButton from "@/ui/IconButton";
 import { useOverlay } from "@/ui/overlay/OverlayProvider";
 import Sheet from "@/ui/overlay/Sheet";
 import ArtworkScreen from "@/ui/screen/ArtworkScreen";
-import ScrollContent from "@/ui/screen/ScrollContent";
 
 export default function PlayerScreen(): ReactNode {
   const { t } = useTranslation();
@@ -54,17 +53,11 @@ export default function PlayerScreen(): ReactNode {
         </>
       }
     >
-      <ScrollContent contentContainerStyle={styles.content}>
-        <View style={styles.message}>
-          <PlayerMessage meditationId={meditation.id} />
-        </View>
+      <PlayerPanel>
+        <PlayerMessage meditationId={meditation.id} />
+
         <PlayerControls meditation={meditation} />
-      </ScrollContent>
+      </PlayerPanel>
     </ArtworkScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: 24 },
-  message: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: 24 },
-});

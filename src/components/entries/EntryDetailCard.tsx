@@ -12,6 +12,7 @@ import { layoutStyles } from "@/ui/layoutStyles";
 import MenuButton from "@/ui/overlay/MenuButton";
 import Text from "@/ui/Text";
 import { applyOpacity } from "@/ui/theme/colors";
+import { useAppTheme } from "@/ui/theme/theme";
 import { type Entry, isEntryPublic } from "@bandi/domain";
 
 import EmpathyButton from "./EmpathyButton";
@@ -23,13 +24,14 @@ import HiddenNotice from "../safety/HiddenNotice";
 
 export default function EntryDetailCard({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
+  const { dark } = useAppTheme();
   const navigation = useNavigation();
   const queuedItem = useQueuedEntryItem(entry.id);
   const menu = <EntryMenu entry={entry} onDeleted={navigation.goBack} />;
   useEmpathyPrefetch(useMemo(() => [entry], [entry]));
 
   return (
-    <Card tintColor={applyOpacity(EMOTION_STYLES[entry.emotion].color, 0.18)}>
+    <Card tintColor={applyOpacity(EMOTION_STYLES[entry.emotion].color, dark ? 0.1 : 0.18)}>
       <EntryHeader entry={entry} trailing={<MenuButton label={t("entry.options")} menu={menu} />} />
       <Text variant="bodyLarge" selectable>
         {entry.body}

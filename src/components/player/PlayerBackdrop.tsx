@@ -9,15 +9,14 @@ import type { CoverKey } from "@bandi/domain";
 
 const { playerBackground } = ARTWORK_COLORS;
 
-/** Darkens the top of the cover for the header, and fades its bottom out for the caption. */
+/** Darkens the top of the cover for the header, and fades its bottom into the background. */
 const SCRIM_COLORS = [
   applyOpacity(playerBackground, 0.75),
   applyOpacity(playerBackground, 0),
   applyOpacity(playerBackground, 0),
-  applyOpacity(playerBackground, 0.75),
   playerBackground,
 ] as const;
-const SCRIM_LOCATIONS = [0, 0.4, 0.5, 0.78, 0.98] as const;
+const SCRIM_LOCATIONS = [0, 0.4, 0.65, 0.98] as const;
 
 export default function PlayerBackdrop({ coverKey }: { coverKey: CoverKey }): ReactNode {
   return (

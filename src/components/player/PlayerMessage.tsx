@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { useSetting } from "@/hooks/app/useSetting";
@@ -25,10 +26,17 @@ export default function PlayerMessage({ meditationId }: { meditationId: string }
   const message = status === "error" || status === "ended" ? t(`player.${status}`) : captionText;
 
   return (
-    <Animated.View key={message} entering={FadeIn.duration(MOTION_DURATION_MS)}>
+    <Animated.View
+      key={message}
+      style={captionText !== undefined && styles.caption}
+      entering={FadeIn.duration(MOTION_DURATION_MS)}
+    >
       <Text testID="player-message" variant="headlineSmall" style={layoutStyles.centeredText}>
         {message}
       </Text>
     </Animated.View>
   );
 }
+
+// Three lines, so that the panel does not change its height with each caption.
+const styles = StyleSheet.create({ caption: { minHeight: 102, justifyContent: "center" } });

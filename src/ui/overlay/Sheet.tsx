@@ -24,7 +24,14 @@ export default function Sheet({ title, header, children }: Props): ReactNode {
       role="dialog"
       aria-label={title}
       entering={FadeInDown.duration(MOTION_DURATION_MS)}
-      style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
+      style={[
+        styles.sheet,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.outlineVariant,
+          paddingBottom: insets.bottom,
+        },
+      ]}
     >
       <ScrollView
         alwaysBounceVertical={false}
@@ -43,6 +50,12 @@ export default function Sheet({ title, header, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: "hidden" },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    overflow: "hidden",
+  },
   content: { gap: GAP, paddingHorizontal: 20, paddingVertical: 24 },
 });

@@ -1,5 +1,6 @@
+import clamp from "lodash/clamp";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { CoverKey } from "@bandi/domain";
 
@@ -7,6 +8,11 @@ import CoverImage from "../CoverImage";
 import { layoutStyles } from "../layoutStyles";
 import Text from "../Text";
 import { GAP } from "../theme/metrics";
+
+const MAX_IMAGE_HEIGHT = 180;
+
+/** The height that a screen's bars and the state's own text need. */
+const RESERVED_HEIGHT = 480;
 
 interface Props extends PropsWithChildren {
   coverKey: CoverKey;
@@ -16,10 +22,12 @@ interface Props extends PropsWithChildren {
 
 /** `children` is the state's action. */
 export default function EmptyState({ coverKey, title, description, children }: Props): ReactNode {
+  const imageHeight = clamp(useWindowDimensions().height - RESERVED_HEIGHT, 0, MAX_IMAGE_HEIGHT);
+
   return (
     <View style={[layoutStyles.centered, styles.container]}>
       <View style={styles.imageFrame}>
-        <CoverImage coverKey={coverKey} style={styles.image} />
+        <CoverImage coverKey={coverKey} style={{ width: imageHeight * 0.9, height: imageHeight }} />
       </View>
       <Text variant="titleLarge" style={[layoutStyles.centeredText, styles.title]}>
         {title}
@@ -35,7 +43,7 @@ export default function EmptyState({ coverKey, title, description, children }: P
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, gap: GAP, paddingHorizontal: 24, paddingVertical: 40 },
+  container: { flexGrow: 1, gap: GAP, paddingHorizontal: 24, paddingVertical: 24 },
   imageFrame: {
     marginBottom: 6,
     borderRadius: 24,
@@ -43,6 +51,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 80,
     overflow: "hidden",
   },
-  image: { width: 160, height: 180 },
   title: { maxWidth: 240 },
 });

@@ -36,7 +36,7 @@ export function createTheme(isDark: boolean, accent: Accent): AppTheme {
       inversePrimary: ACCENT_COLORS[accent][isDark ? "light" : "dark"].primary,
       surfaceDisabled: applyOpacity(neutral.onSurface, 0.12),
       onSurfaceDisabled: applyOpacity(neutral.onSurface, 0.38),
-      backdrop: "#05080A99",
+      backdrop: applyOpacity("#030506", isDark ? 0.78 : 0.55),
       elevation: {
         level0: "transparent",
         level1: neutral.surface,
