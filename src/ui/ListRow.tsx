@@ -38,7 +38,7 @@ export default function ListRow({
   return (
     <List.Item
       role={onPress && "button"}
-      // A row that is not itself a control may contain one, which must stay reachable.
+      // Paper marks a row without `onPress` as disabled, so its texts are read on their own.
       accessible={onPress !== undefined}
       onPress={onPress}
       left={() =>

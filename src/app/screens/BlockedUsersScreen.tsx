@@ -6,11 +6,12 @@ import { useErrorToast } from "@/hooks/app/useErrorToast";
 import { useBlockActions, useBlocksQuery } from "@/hooks/safety/useBlocks";
 import { createSinglePageQuery } from "@/lib/queryStatus";
 import Button from "@/ui/Button";
+import Card from "@/ui/Card";
+import { layoutStyles } from "@/ui/layoutStyles";
 import PagedList from "@/ui/list/PagedList";
-import ListGroup from "@/ui/ListGroup";
-import ListRow from "@/ui/ListRow";
 import Screen from "@/ui/screen/Screen";
 import EmptyState from "@/ui/states/EmptyState";
+import Text from "@/ui/Text";
 
 export default function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,21 +27,18 @@ export default function BlockedUsersScreen(): ReactNode {
         query={createSinglePageQuery(query, query.data)}
         skeletonShape="row"
         renderItem={({ item }) => (
-          <ListGroup>
-            <ListRow
-              icon="account-cancel-outline"
-              title={item.blockedNickname}
-              trailing={
-                <Button
-                  isCompact
-                  variant="outlined"
-                  label={t("safety.unblock")}
-                  isPending={unblocking.isPending && unblocking.variables === item}
-                  onPress={() => unblocking.mutate(item)}
-                />
-              }
+          <Card style={layoutStyles.row}>
+            <Text variant="titleSmall" style={layoutStyles.fill}>
+              {item.blockedNickname}
+            </Text>
+            <Button
+              isCompact
+              variant="outlined"
+              label={t("safety.unblock")}
+              isPending={unblocking.isPending && unblocking.variables === item}
+              onPress={() => unblocking.mutate(item)}
             />
-          </ListGroup>
+          </Card>
         )}
         emptyState={
           <EmptyState
