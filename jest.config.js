@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 /** Dependencies that ship ES modules or JSX, which Jest must transform. */
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native",
@@ -43,6 +45,8 @@ const nativeConfig = {
 
 module.exports = {
   testTimeout: 30_000,
+  // The default leaves one core free, which on 2 cores is a single worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   workerIdleMemoryLimit: "1GB",
   projects: [
     {
