@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useErrorToast } from "@/hooks/app/useErrorToast";
 import { useBlockActions, useBlocksQuery } from "@/hooks/safety/useBlocks";
@@ -28,9 +29,9 @@ export default function BlockedUsersScreen(): ReactNode {
         skeletonShape="row"
         renderItem={({ item }) => (
           <Card style={layoutStyles.row}>
-            <Text variant="titleSmall" style={layoutStyles.fill}>
-              {item.blockedNickname}
-            </Text>
+            <View style={layoutStyles.fill}>
+              <Text variant="titleSmall">{item.blockedNickname}</Text>
+            </View>
             <Button
               isCompact
               variant="outlined"
